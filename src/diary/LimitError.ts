@@ -1,0 +1,18 @@
+import { MAX_COUNTS } from '../constants/limits';
+
+export type CountLimit = keyof typeof MAX_COUNTS;
+
+/** An edit would exceed one of `MAX_COUNTS`. */
+export class LimitError extends Error {
+  constructor(readonly limit: CountLimit) {
+    super(`The edit exceeds MAX_COUNTS.${limit} (${MAX_COUNTS[limit]})`);
+    this.name = 'LimitError';
+  }
+}
+
+/** Throws `LimitError` when `count`, the number of records after an edit, exceeds `limit`. */
+export function assertWithinLimit(limit: CountLimit, count: number): void {
+  if (count > MAX_COUNTS[limit]) {
+    throw new LimitError(limit);
+  }
+}

@@ -1,0 +1,72 @@
+// Searches and immutable updates for tables in ascending date order.
+import type { DateRange, LocalDate } from './dates';
+
+interface Dated {
+  date: LocalDate;
+}
+
+/** Binary search. Returns the first index that satisfies the monotonic `predicate`, or `records.length`. */
+function findFirstIndex<T>(records: readonly T[], predicate: (record: T) => boolean): number {
+  let low = 0;
+  let high = records.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(records[middle] as T)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
+/** Returns the number of records dated on or before `date`. */
+export function countThrough(records: readonly Dated[], date: LocalDate): number {
+  return findFirstIndex(records, (record) => record.date > date);
+}
+
+export function selectInRange<T extends Dated>(records: readonly T[], { start, end }: DateRange): T[] {
+  const startIndex = findFirstIndex(records, (record) => record.date >= start);
+  return records.slice(startIndex, countThrough(records, end));
+}
+
+export function selectOnDate<T extends Dated>(records: readonly T[], date: LocalDate): T[] {
+  return selectInRange(records, { start: date, end: date });
+}
+
+export function findOnDate<T extends Dated>(records: readonly T[], date: LocalDate): T | undefined {
+  return selectOnDate(records, date)[0];
+}
+
+export function removeRecord<T extends { id: string }>(records: readonly T[], id: string): T[] {
+  return records.filter((record) => record.id !== id);
+}
+
+/**
+ * Returns a copy of `records` that contains `record`, replacing the record with the same id.
+ * A record whose date is unchanged keeps its index; any other goes after the records of its date.
+ */
+export function upsertRecord<T extends { id: string }>(
+  records: readonly T[],
+  record: T,
+  getDate: (record: T) => LocalDate,
+): T[] {
+  const date = getDate(record);
+  const result = records.slice();
+  const previousIndex = result.findIndex(({ id }) => id === record.id);
+  const previous = result[previousIndex];
+  if (previous && getDate(previous) === date) {
+    result[previousIndex] = record;
+    return result;
+  }
+  if (previous) {
+    result.splice(previousIndex, 1);
+  }
+  const insertionIndex = findFirstIndex(result, (other) => getDate(other) > date);
+  result.splice(insertionIndex, 0, record);
+  return result;
+}
+
+export function upsertDatedRecord<T extends Dated & { id: string }>(records: readonly T[], record: T): T[] {
+  return upsertRecord(records, record, ({ date }) => date);
+}

@@ -1,0 +1,3 @@
+import type { quickLog as english } from '../en/quickLog';
+
+export const quickLog: typeof english = {};

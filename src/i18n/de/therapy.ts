@@ -1,0 +1,3 @@
+import type { therapy as english } from '../en/therapy';
+
+export const therapy: typeof english = {};

@@ -1,0 +1,40 @@
+/** Names of record fields and their values, shared by screens, the report and the exports. */
+export const record = {
+  garmentType: { flat: 'Flat-knit', round: 'Round-knit', other: 'Other' },
+  notWornReason: {
+    illness: 'Illness',
+    heat: 'Heat',
+    skin: 'Skin problem',
+    awaitingGarment: 'Waiting for garment',
+    other: 'Other',
+  },
+  swelling: { none: 'None', mild: 'Mild', moderate: 'Moderate', severe: 'Severe' },
+  bodyZone: {
+    hips: 'Hips',
+    buttocks: 'Buttocks',
+    thighs: 'Thighs',
+    knees: 'Knees',
+    lowerLegs: 'Lower legs',
+    upperArms: 'Upper arms',
+    forearms: 'Forearms',
+  },
+  therapyKind: { mld: 'Lymphatic drainage', manual: 'Manual therapy', exercise: 'Exercise', nutrition: 'Nutrition' },
+  therapyKindShort: { mld: 'Drainage', manual: 'Manual', exercise: 'Exercise', nutrition: 'Nutrition' },
+  documentCategory: {
+    prescription: 'Prescription',
+    doctor_letter: 'Doctor’s letter',
+    certificate: 'Certificate',
+    photo: 'Photo',
+    other: 'Other',
+  },
+  measurementSite: {
+    waist: 'Waist',
+    hips: 'Hips',
+    leftThigh: 'Left thigh',
+    rightThigh: 'Right thigh',
+    leftCalf: 'Left calf',
+    rightCalf: 'Right calf',
+    leftUpperArm: 'Left upper arm',
+    rightUpperArm: 'Right upper arm',
+  },
+};
