@@ -33,6 +33,11 @@ export function toDayIndex(date: LocalDate): number {
   return milliseconds / MILLISECONDS_PER_DAY;
 }
 
+/** The inverse of `toDayIndex`. */
+export function fromDayIndex(dayIndex: number): LocalDate {
+  return new Date(dayIndex * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
 /** Returns an integer that is equal for all dates of one Monday-to-Sunday week. Day index 0 is a Thursday. */
 export function toWeekIndex(date: LocalDate): number {
   return Math.floor((toDayIndex(date) + 3) / 7);
@@ -80,5 +85,6 @@ export function getMonthRange(month: LocalMonth): DateRange {
 }
 
 export function listDates(range: DateRange): LocalDate[] {
-  return Array.from({ length: countDaysInRange(range) }, (_, offset) => shiftDays(range.start, offset));
+  const startIndex = toDayIndex(range.start);
+  return Array.from({ length: countDaysInRange(range) }, (_, offset) => fromDayIndex(startIndex + offset));
 }

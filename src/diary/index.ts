@@ -1,5 +1,6 @@
 export * from './datedRecords';
 export * from './dates';
+export * from './decimals';
 export * from './diary';
 export * from './edits';
 export * from './insights';
