@@ -1,1 +1,2 @@
-export {};
+export * from './periodSummary';
+export * from './reportPeriods';
