@@ -70,3 +70,18 @@ export function upsertRecord<T extends { id: string }>(
 export function upsertDatedRecord<T extends Dated & { id: string }>(records: readonly T[], record: T): T[] {
   return upsertRecord(records, record, ({ date }) => date);
 }
+
+export function countMatches<T>(records: readonly T[], predicate: (record: T) => boolean): number {
+  return records.filter(predicate).length;
+}
+
+/** Returns the last record that satisfies `predicate`, without reading the records before it. */
+export function findLatest<T>(records: readonly T[], predicate: (record: T) => boolean): T | undefined {
+  for (let index = records.length - 1; index >= 0; index--) {
+    const record = records[index] as T;
+    if (predicate(record)) {
+      return record;
+    }
+  }
+  return undefined;
+}

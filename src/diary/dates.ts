@@ -1,4 +1,4 @@
-import { addDays, addMonths, differenceInYears, endOfMonth, lightFormat, startOfISOWeek } from 'date-fns';
+import { addDays, addMonths, differenceInYears, endOfMonth, lightFormat } from 'date-fns';
 
 /** A calendar date without a time zone, `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
@@ -13,6 +13,8 @@ export interface DateRange {
 }
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+/** Day index 0 is a Thursday, three days after a Monday. */
+const EPOCH_WEEKDAY = 3;
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date): LocalDate {
@@ -38,9 +40,9 @@ export function fromDayIndex(dayIndex: number): LocalDate {
   return new Date(dayIndex * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** Returns an integer that is equal for all dates of one Monday-to-Sunday week. Day index 0 is a Thursday. */
+/** Returns an integer that is equal for all dates of one Monday-to-Sunday week. */
 export function toWeekIndex(date: LocalDate): number {
-  return Math.floor((toDayIndex(date) + 3) / 7);
+  return Math.floor((toDayIndex(date) + EPOCH_WEEKDAY) / 7);
 }
 
 export function toLocalMonth(date: LocalDate): LocalMonth {
@@ -75,8 +77,8 @@ export function getWindowEndingAt(end: LocalDate, dayCount: number): DateRange {
 
 /** Returns the Monday-to-Sunday week that contains `date`. */
 export function getWeekRange(date: LocalDate): DateRange {
-  const start = toLocalDate(startOfISOWeek(parseLocalDate(date)));
-  return { start, end: shiftDays(start, 6) };
+  const mondayIndex = toWeekIndex(date) * 7 - EPOCH_WEEKDAY;
+  return { start: fromDayIndex(mondayIndex), end: fromDayIndex(mondayIndex + 6) };
 }
 
 export function getMonthRange(month: LocalMonth): DateRange {

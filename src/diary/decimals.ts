@@ -8,3 +8,7 @@ export function toThousandths(value: number): number {
 export function subtractDecimals(minuend: number, subtrahend: number): number {
   return (toThousandths(minuend) - toThousandths(subtrahend)) / 1000;
 }
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

@@ -1,1 +1,2 @@
-export {};
+export * from './linking';
+export * from './status';
