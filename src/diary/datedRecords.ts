@@ -38,23 +38,52 @@ export function findOnDate<T extends Dated>(records: readonly T[], date: LocalDa
   return selectOnDate(records, date)[0];
 }
 
-export function removeRecord<T extends { id: string }>(records: readonly T[], id: string): T[] {
-  return records.filter((record) => record.id !== id);
+export function findById<T extends { id: string }>(records: readonly T[], id: string | null): T | undefined {
+  return records.find((record) => record.id === id);
+}
+
+/** Compares field by field, whatever the order of the keys. */
+export function areRecordsEqual<T extends object>(first: T, second: T): boolean {
+  return (Object.keys(first) as (keyof T)[]).every((key) => JSON.stringify(first[key]) === JSON.stringify(second[key]));
+}
+
+/** Returns `records` itself when no record satisfies `predicate`. */
+export function removeRecords<T>(records: readonly T[], predicate: (record: T) => boolean): readonly T[] {
+  return records.some(predicate) ? records.filter((record) => !predicate(record)) : records;
+}
+
+export function removeRecord<T extends { id: string }>(records: readonly T[], id: string): readonly T[] {
+  return removeRecords(records, (record) => record.id === id);
+}
+
+/** Applies `changes`, which must not change a date. Returns `records` itself when no record satisfies `predicate`. */
+export function updateRecords<T>(
+  records: readonly T[],
+  predicate: (record: T) => boolean,
+  changes: Partial<T>,
+): readonly T[] {
+  return records.some(predicate)
+    ? records.map((record) => (predicate(record) ? { ...record, ...changes } : record))
+    : records;
 }
 
 /**
  * Returns a copy of `records` that contains `record`, replacing the record with the same id.
  * A record whose date is unchanged keeps its index; any other goes after the records of its date.
+ * Returns `records` itself when it already contains an equal record.
  */
 export function upsertRecord<T extends { id: string }>(
   records: readonly T[],
   record: T,
   getDate: (record: T) => LocalDate,
-): T[] {
+): readonly T[] {
+  const previousIndex = records.findIndex(({ id }) => id === record.id);
+  const previous = records[previousIndex];
+  if (previous && areRecordsEqual(previous, record)) {
+    return records;
+  }
   const date = getDate(record);
   const result = records.slice();
-  const previousIndex = result.findIndex(({ id }) => id === record.id);
-  const previous = result[previousIndex];
   if (previous && getDate(previous) === date) {
     result[previousIndex] = record;
     return result;
@@ -67,7 +96,7 @@ export function upsertRecord<T extends { id: string }>(
   return result;
 }
 
-export function upsertDatedRecord<T extends Dated & { id: string }>(records: readonly T[], record: T): T[] {
+export function upsertDatedRecord<T extends Dated & { id: string }>(records: readonly T[], record: T): readonly T[] {
   return upsertRecord(records, record, ({ date }) => date);
 }
 

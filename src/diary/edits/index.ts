@@ -1,1 +1,5 @@
-export {};
+export * from './bodyRecords';
+export * from './dayLog';
+export * from './fileRecords';
+export * from './profile';
+export * from './therapySessions';
