@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** A temporary copy in the cache directory. The receiver removes it. */
+/** A temporary copy in the cache directory. The receiver removes it. Its extension does not indicate its type. */
 export interface PickedFile {
   path: string;
   /** The name that the user knows the file by, or null for a camera or library image. */
@@ -30,6 +30,7 @@ export interface ImagePicker {
 export interface ImageEncoder {
   /**
    * Re-encodes a JPEG, PNG or HEIC image as an upright JPEG without metadata, scaled down to `maxEdgePixels`.
+   * `sourcePath` needs an extension, which does not have to match the content.
    * Resolves with the path of a temporary file that the caller removes. Rejects when the image cannot be decoded.
    */
   encodeJpeg(sourcePath: string, maxEdgePixels: number): Promise<string>;
@@ -52,7 +53,13 @@ export interface Sharing {
 }
 
 export interface PdfPrinter {
-  /** Prints `html` on A4 pages. Resolves with the path of a temporary file that the caller removes. */
+  /**
+   * Prints `html` on white A4 pages. Resolves with the path of a temporary file that the caller removes.
+   *
+   * `html` needs a `<head>` element that sets `@page { size: A4; margin: 36pt }`. On both platforms the page area is
+   * then 697 by 1026 CSS pixels, and wider content scales the whole document down. iOS ignores every other `@page`
+   * rule, and prints backgrounds only with `-webkit-print-color-adjust: exact`.
+   */
   printHtml(html: string): Promise<string>;
 }
 

@@ -17,7 +17,10 @@ export interface Reminders {
   schedule(kind: ReminderKind, time: LocalTime, text: ReminderText): Promise<string>;
   /** Resolves when no notification has that id too. */
   cancel(id: string): Promise<void>;
-  /** Reports each press once, including the one that launched the app. Returns the unsubscribe function. */
+  /**
+   * Reports each press once. A press from before the subscription, such as the one that launched the app, may be
+   * reported during this call. Returns the unsubscribe function.
+   */
   subscribeToPresses(listener: (kind: ReminderKind) => void): () => void;
 }
 

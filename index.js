@@ -1,0 +1,13 @@
+// The entry point of release builds. Debug builds load dev/index.js.
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
