@@ -41,6 +41,10 @@ export const TABLE_RULES: { [Name in TableName]: TableRules<TableRecord<Name>> }
 
 export const TABLE_NAMES = Object.keys(TABLE_RULES) as TableName[];
 
+export function isTableName(name: string): name is TableName {
+  return name in TABLE_RULES;
+}
+
 /** Returns a function that takes the table's records in order, and accepts each one or returns its problem. */
 export function createRecordChecker<Name extends TableName>(table: Name) {
   const { getDate: getRecordDate, maxCount = Infinity, checkSameDate } = TABLE_RULES[table];
@@ -96,7 +100,8 @@ function findDanglingTable(diary: Diary): TableName | null {
     : null;
 }
 
-export function exceedsFileLimits(files: readonly { sizeBytes: number }[]): boolean {
+function exceedsFileLimits(diary: Diary): boolean {
+  const files = listFileRecords(diary);
   return files.length > MAX_COUNTS.files || files.reduce((sum, file) => sum + file.sizeBytes, 0) > MAX_BYTES.allFiles;
 }
 
@@ -111,7 +116,7 @@ export function findViolation(diary: Diary, validDiary: Diary | null = null): Vi
       }
     }
   }
-  if (exceedsFileLimits(listFileRecords(diary))) {
+  if (exceedsFileLimits(diary)) {
     return { table: 'documents', problem: 'limit' };
   }
   const table = findDanglingTable(diary);

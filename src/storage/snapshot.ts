@@ -3,7 +3,7 @@ import type { FileSystem, KeyValueStorage } from '../services';
 import { createCollections, RECORD_SCHEMAS, toStoredData } from './collections';
 import { LoadError } from './errors';
 import { listStoredFilePaths } from './files';
-import { findViolation } from './integrity';
+import { findViolation, isTableName } from './integrity';
 import {
   getManifestKey,
   getPartAddress,
@@ -52,7 +52,7 @@ export function parseHead(text: string | null): Head | undefined {
   return headSchema.safeParse(value).data;
 }
 
-async function readValue(keyValueStorage: KeyValueStorage, key: string): Promise<string | null> {
+export async function readValue(keyValueStorage: KeyValueStorage, key: string): Promise<string | null> {
   return (await keyValueStorage.getMany([key]))[key] ?? null;
 }
 
@@ -91,7 +91,10 @@ export async function readSnapshot(services: StorageServices): Promise<Snapshot>
   const data = toStoredData(
     createCollections((name) => parts.flatMap(({ collection, records }) => (collection === name ? records : []))),
   );
-  if (data.diary && findViolation(data.diary)) {
+  const isDamaged = data.diary
+    ? findViolation(data.diary) !== null
+    : parts.some((part) => isTableName(part.collection));
+  if (isDamaged) {
     throw new LoadError('damaged');
   }
   return { data, revision: head.revision, parts, keptFilePaths: manifest.keptFilePaths };
