@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Semestra</string>
+    <string name="app_name" translatable="false">Semestra</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#5AA9FF</color>
+</resources>
