@@ -60,6 +60,8 @@ export interface Formatter {
   formatDecimal(value: number, fractionDigits?: number): string;
   /** As `formatDecimal`, with a sign unless the rounded value is zero. */
   formatDifference(value: number, fractionDigits?: number): string;
+  /** An integer with thousands separators. */
+  formatCount(count: number): string;
   /** `45 min`, `2 h` or `1 h 30 min`. */
   formatDuration(minutes: number): string;
   formatFileSize(sizeBytes: number): string;
@@ -114,6 +116,8 @@ export function createFormatter(language: Language, regionalFormat: RegionalForm
     },
     formatDecimal: (value, fractionDigits) => formatSigned(value, fractionDigits, ''),
     formatDifference: (value, fractionDigits) => formatSigned(value, fractionDigits, '+'),
+    formatCount: (count) =>
+      String(count).replace(/\B(?=(\d{3})+$)/g, regionalFormat.decimalSeparator === ',' ? '.' : ','),
     formatDuration(minutes) {
       const hoursText = minutes >= 60 ? `${Math.floor(minutes / 60)} ${hourUnit}` : '';
       const minutesText = minutes % 60 > 0 || minutes === 0 ? `${minutes % 60} ${minuteUnit}` : '';

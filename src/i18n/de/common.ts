@@ -32,6 +32,10 @@ export const common: typeof english = {
   sessions_other: '{{count}} Einheiten',
   disclaimer:
     'Semestra ist kein Medizinprodukt, ersetzt keine ärztliche Beratung und verspricht weder Heilung noch eine Kostenübernahme.',
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    hint: 'Diese Ansicht konnte nicht angezeigt werden. Alles, was du gespeichert hast, ist sicher.',
+  },
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Deine Eingaben sind noch nicht gespeichert.',

@@ -30,6 +30,10 @@ export const common = {
   sessions_other: '{{count}} sessions',
   disclaimer:
     'Semestra is not a medical device, does not replace medical advice and promises neither healing nor insurance approval.',
+  crash: {
+    title: 'Something went wrong',
+    hint: 'This screen could not be shown. Everything you saved is safe.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -1,0 +1,136 @@
+import type { TextStyle } from 'react-native';
+
+export type ColorScheme = 'dark' | 'light';
+
+/** The first four are the traffic-light statuses. */
+export type Tone = 'green' | 'amber' | 'red' | 'grey' | 'accent' | 'teal' | 'purple' | 'orange';
+
+export interface ToneColors {
+  /** Text and icons. Keeps a contrast of 4.5:1 on every surface and on `tint`. */
+  foreground: string;
+  /** Rings, bars and other graphics. */
+  fill: string;
+  /** A translucent background for pills, icon circles and selected options. */
+  tint: string;
+  /** A fainter translucent background for a whole card. */
+  cardTint: string;
+}
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: {
+    background: string;
+    card: string;
+    raised: string;
+    border: string;
+    /** The unfilled part of a ring or bar, and chart grid lines. */
+    track: string;
+    text: string;
+    secondaryText: string;
+    disabledText: string;
+    action: string;
+    onAction: string;
+    /** Text on a tone's `fill`. */
+    onFill: string;
+    pressed: string;
+    backdrop: string;
+    shadow: string;
+    tabBar: string;
+    tabIndicator: string;
+  };
+  tones: Record<Tone, ToneColors>;
+}
+
+function createTone(foreground: string, fill = foreground): ToneColors {
+  return { foreground, fill, tint: `${fill}21`, cardTint: `${fill}14` };
+}
+
+export const DARK_THEME: Theme = {
+  colorScheme: 'dark',
+  colors: {
+    background: '#121212',
+    card: '#1E1E1E',
+    raised: '#2C2C2C',
+    border: '#FFFFFF0F',
+    track: '#FFFFFF1F',
+    text: '#FFFFFF',
+    secondaryText: '#A8A8A8',
+    disabledText: '#6F6F6F',
+    action: '#0A6FE8',
+    onAction: '#FFFFFF',
+    onFill: '#0B0F0C',
+    pressed: '#FFFFFF1F',
+    backdrop: '#000000A6',
+    shadow: '#00000066',
+    tabBar: '#252525',
+    tabIndicator: '#FFFFFF24',
+  },
+  tones: {
+    green: createTone('#22C55E'),
+    amber: createTone('#FFC107'),
+    red: createTone('#FF6B6B'),
+    grey: createTone('#BDBDBD', '#A8A8A8'),
+    accent: createTone('#5AA9FF'),
+    teal: createTone('#2DD4BF'),
+    purple: createTone('#B79CFF'),
+    orange: createTone('#FF9F5A'),
+  },
+};
+
+export const LIGHT_THEME: Theme = {
+  colorScheme: 'light',
+  colors: {
+    background: '#F4F5F7',
+    card: '#FFFFFF',
+    raised: '#EBEDF0',
+    border: '#0000000F',
+    track: '#0000001A',
+    text: '#15171A',
+    secondaryText: '#5C6068',
+    disabledText: '#A2A6AD',
+    action: '#0A6FE8',
+    onAction: '#FFFFFF',
+    onFill: '#0B0F0C',
+    pressed: '#00000014',
+    backdrop: '#15171A73',
+    shadow: '#15171A24',
+    tabBar: '#FFFFFF',
+    tabIndicator: '#15171A14',
+  },
+  tones: {
+    green: createTone('#137537', '#1FB355'),
+    amber: createTone('#8A6100', '#F0AE00'),
+    red: createTone('#C62828', '#F46A6A'),
+    grey: createTone('#5C6068', '#8B9099'),
+    accent: createTone('#0A62D0', '#4A9BF7'),
+    teal: createTone('#0B6E64', '#14B8A6'),
+    purple: createTone('#6941C6', '#9B7BF2'),
+    orange: createTone('#A84607', '#F5853A'),
+  },
+};
+
+export const FONTS = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+} as const;
+
+// The weight is part of the font family: `fontWeight` on a bundled font falls back to the system font on Android.
+export const TYPOGRAPHY = {
+  title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  figure: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3, fontVariant: ['tabular-nums'] },
+  section: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 20 },
+  secondary: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+  captionStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextStyle>;
+
+export const SPACING = { tiny: 4, small: 8, gap: 12, gutter: 16, large: 24 } as const;
+
+export const RADII = { control: 12, button: 14, card: 16, sheet: 20, tabBar: 28, round: 999 } as const;
+
+export const SIZES = { touchTarget: 44, button: 52, addButton: 60 } as const;

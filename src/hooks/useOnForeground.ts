@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time the app returns to the foreground. It is not called at launch. */
+export function useOnForeground(listener: () => void): void {
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        notifyListener();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}
