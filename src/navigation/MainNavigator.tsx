@@ -1,0 +1,27 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { Report } from '../screens/Report';
+import { Settings } from '../screens/Settings';
+import { QuickLog } from '../screens/QuickLog';
+import { SessionEditor } from '../screens/SessionEditor';
+import type { MainScreenParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<MainScreenParams>();
+
+export function MainNavigator() {
+  const options = useStackOptions();
+  return (
+    <Stack.Navigator screenOptions={options.card}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Settings" component={Settings} />
+      <Stack.Screen name="Report" component={Report} />
+      <Stack.Group screenOptions={options.modal}>
+        <Stack.Screen name="QuickLog" component={QuickLog} />
+      </Stack.Group>
+      <Stack.Group screenOptions={options.sheet}>
+        <Stack.Screen name="SessionEditor" component={SessionEditor} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Calendar } from '../screens/Calendar';
+import { Dashboard } from '../screens/Dashboard';
+import { Documents } from '../screens/Documents';
+import { Insights } from '../screens/Insights';
+import { Therapy } from '../screens/Therapy';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParams, TabScreenParams } from './routes';
+import { TABS } from './tabs';
+import { useStackOptions } from './useStackOptions';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createStackNavigator<TabScreenParams>();
+
+function TabStack({ firstScreen }: { firstScreen: keyof TabScreenParams }) {
+  return (
+    <Stack.Navigator initialRouteName={firstScreen} screenOptions={useStackOptions().card}>
+      <Stack.Screen name="Dashboard" component={Dashboard} />
+      <Stack.Screen name="Calendar" component={Calendar} />
+      <Stack.Screen name="Therapy" component={Therapy} />
+      <Stack.Screen name="Documents" component={Documents} />
+      <Stack.Screen name="Insights" component={Insights} />
+    </Stack.Navigator>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, firstScreen }) => (
+        <Tab.Screen key={name} name={name}>
+          {() => <TabStack firstScreen={firstScreen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen, TabHeader } from '../../components';
+
+export function Report() {
+  const { t } = useTranslation();
+  return <ScrollScreen header={<TabHeader title={t('common.appName')} />} />;
+}

@@ -1,0 +1,1 @@
+export { SessionEditor } from './SessionEditor';

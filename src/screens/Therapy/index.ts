@@ -1,0 +1,1 @@
+export { Therapy } from './Therapy';
