@@ -109,6 +109,10 @@ describe('getWholeDiaryRange', () => {
     expect(getWholeDiaryRange(createDiary({ dayEntries }), '2027-03-20').end).toBe('2027-03-19');
   });
 
+  test('includes an entry dated after today', () => {
+    expect(getWholeDiaryRange(createDiary({ dayEntries }), '2027-03-09').end).toBe('2027-03-10');
+  });
+
   test('starts at a session that precedes the first entry', () => {
     const diary = createDiary({ dayEntries, therapySessions: [createSession('2027-02-23')] });
     expect(getWholeDiaryRange(diary, '2027-03-10').start).toBe('2027-02-23');

@@ -1,8 +1,8 @@
 import { selectInRange } from '../datedRecords';
-import { countDaysBetween, countDaysInRange, toWeekIndex, type DateRange } from '../dates';
-import { subtractDecimals } from '../decimals';
+import { countDaysBetween, countDaysInRange, type DateRange } from '../dates';
 import type { Diary } from '../diary';
 import { findGaps, type Gap } from '../insights';
+import { calculateWeightChange, countTreatmentWeeks } from '../progress';
 import type { CompressionClass, DayEntry, GarmentType, TherapyKind, TherapySession, WeightEntry } from '../records';
 import { getTimestampDate } from '../timestamps';
 
@@ -68,18 +68,13 @@ function totalSessions(sessions: TherapySession[], kind: TherapyKind): SessionTo
   return { count: durations.length, minutes: sumValues(durations) };
 }
 
-function countWeeksWithTherapy(sessions: TherapySession[]): number {
-  const therapySessions = sessions.filter(({ kind }) => kind === 'mld' || kind === 'manual');
-  return new Set(therapySessions.map(({ date }) => toWeekIndex(date))).size;
-}
-
 function summarizeWeights(weightEntries: WeightEntry[]): WeightSummary | null {
   const first = weightEntries[0];
   const last = weightEntries[weightEntries.length - 1];
   if (!first || !last) {
     return null;
   }
-  return { first, last, changeKg: first === last ? null : subtractDecimals(last.weightKg, first.weightKg) };
+  return { first, last, changeKg: calculateWeightChange(weightEntries)?.differenceKg ?? null };
 }
 
 /** Every day of `range` counts, so the caller ends it no later than today. */
@@ -101,7 +96,7 @@ export function summarizePeriod(diary: Diary, range: DateRange): PeriodSummary {
       exercise: totalSessions(sessions, 'exercise'),
       nutrition: totalSessions(sessions, 'nutrition'),
     },
-    therapyWeekCount: countWeeksWithTherapy(sessions),
+    therapyWeekCount: countTreatmentWeeks(sessions),
     weight: summarizeWeights(selectInRange(diary.weightEntries, range)),
     lateEntryCount: entries.filter(isLateEntry).length,
     longestGap: findGaps(entries, range).reduce<Gap | null>(

@@ -1,31 +1,35 @@
-import { findOnDate } from '../datedRecords';
 import { shiftDays, shiftMonths, type DateRange, type LocalDate } from '../dates';
 import type { Diary } from '../diary';
+import { CLINIC_PERIOD_MONTHS } from '../progress';
 
-function findEarliestDate(tables: (readonly { date: LocalDate }[])[]): LocalDate | undefined {
+type DatedTable = readonly { date: LocalDate }[];
+
+function findEarliestDate(tables: DatedTable[]): LocalDate | undefined {
   return tables.flatMap((records) => records[0]?.date ?? []).sort()[0];
+}
+
+function findLatestDate(tables: DatedTable[], minimumDate: LocalDate): LocalDate {
+  const dates = tables.flatMap((records) => records[records.length - 1]?.date ?? []);
+  return dates.reduce((latest, date) => (date > latest ? date : latest), minimumDate);
 }
 
 /**
  * Starts at the first entry or session, so that a weight added for an earlier date adds no undocumented days.
- * Ends today once today has a record, otherwise yesterday, so that a day not yet logged is no gap.
+ * Ends at the last record, but no earlier than yesterday, so that today is no gap before it is logged.
  */
 export function getWholeDiaryRange(diary: Diary, today: LocalDate): DateRange {
   const therapyTables = [diary.dayEntries, diary.therapySessions];
   const bodyTables = [diary.weightEntries, diary.measurements];
   const start = findEarliestDate(therapyTables) ?? findEarliestDate(bodyTables);
-  if (start === undefined || start >= today) {
+  if (start === undefined) {
     return { start: today, end: today };
   }
-  const hasRecordToday = [...therapyTables, ...bodyTables].some((records) =>
-    findOnDate<{ date: LocalDate }>(records, today),
-  );
-  return { start, end: hasRecordToday ? today : shiftDays(today, -1) };
+  return { start, end: findLatestDate([...therapyTables, ...bodyTables], shiftDays(today, -1)) };
 }
 
 /** The last six calendar months of the whole diary, starting no earlier than the diary. */
 export function getLastSixMonthsRange(diary: Diary, today: LocalDate): DateRange {
   const { start: diaryStart, end } = getWholeDiaryRange(diary, today);
-  const start = shiftMonths(shiftDays(end, 1), -6);
+  const start = shiftMonths(shiftDays(end, 1), -CLINIC_PERIOD_MONTHS);
   return { start: start > diaryStart ? start : diaryStart, end };
 }
