@@ -3,15 +3,13 @@ import type { BlurSurfaceProps, LocaleSettings, Services } from '../../src/servi
 import { createFakeAdBanner } from './adBanner';
 import { createFakeBilling } from './billing';
 import { createFakeDateTimePicker } from './dateTimePicker';
+import { DEFAULT_NOW } from './defaultNow';
 import { LOCALES } from './locales';
 import { createFakeMedia } from './media';
 import { createHeadlessMediaHost, type ExternalFile, type MediaHost } from './mediaHost';
 import { createOutcomeStore, type OutcomeStore } from './outcomes';
 import { createFakeReminders } from './reminders';
 import { createFakeStorage, createMemoryStores, type BackingStores } from './storage';
-
-/** A Wednesday. Without an offset, it is the same wall-clock time in every time zone. */
-export const DEFAULT_NOW = '2027-03-17T19:30:00';
 
 interface FakeServicesOptions {
   outcomes?: OutcomeStore;

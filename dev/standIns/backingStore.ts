@@ -19,3 +19,7 @@ export function createMemoryStore<Value>(): BackingStore<Value> {
     },
   };
 }
+
+export async function clearStore<Value>(store: BackingStore<Value>): Promise<void> {
+  await Promise.all((await store.getKeys()).map((key) => store.delete(key)));
+}

@@ -1,0 +1,9 @@
+import { View } from 'react-native';
+import type { BlurSurfaceProps } from '../../src/services';
+
+const TINTS = { dark: 'rgba(30, 30, 30, 0.72)', light: 'rgba(255, 255, 255, 0.72)' };
+
+export function CssBlurSurface({ style, colorScheme }: BlurSurfaceProps) {
+  const blurStyle = { backdropFilter: 'blur(20px) saturate(180%)', backgroundColor: TINTS[colorScheme] };
+  return <View style={[style, blurStyle]} />;
+}

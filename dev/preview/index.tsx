@@ -1,0 +1,61 @@
+// The preview's entry point. It hands the app a stand-in for everything native.
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import type { Services } from '../../src/services';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { LOCALES } from '../fakes/locales';
+import type { BackingStores } from '../fakes/storage';
+import { readStoredData, writeInitialState } from '../initialState';
+import { clearStore } from '../standIns';
+import { browserMediaHost } from './browserMediaHost';
+import { CssBlurSurface } from './CssBlurSurface';
+import { DateTimeDialog } from './DateTimeDialog';
+import { emulateFontScale } from './fontScale';
+import { createIndexedDbStore } from './indexedDbStore';
+import { getPreviewNow, previewOutcomes, previewSettings } from './settings';
+
+const stores: BackingStores = {
+  values: createIndexedDbStore('preview.values'),
+  files: createIndexedDbStore('preview.files'),
+};
+
+const { services: fakeServices, controls } = createFakeServices({
+  stores,
+  outcomes: previewOutcomes,
+  mediaHost: browserMediaHost,
+});
+
+const services: Services = {
+  ...fakeServices,
+  clock: { getNow: getPreviewNow },
+  deviceSettings: { ...fakeServices.deviceSettings, getLocale: () => LOCALES[previewSettings.get().locale] },
+  BlurSurface: CssBlurSurface,
+  DateTimePicker: DateTimeDialog,
+};
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+window.preview = {
+  calls: controls.calls,
+  getScheduledReminders: controls.getScheduledReminders,
+  pressReminder: controls.pressReminder,
+  setOutcomes: previewOutcomes.set,
+  setSettings: previewSettings.set,
+  readStoredData: () => readStoredData(stores),
+  enterForeground: () => document.dispatchEvent(new Event('visibilitychange')),
+  async install(state) {
+    root.render(null);
+    await Promise.all([clearStore(stores.values), clearStore(stores.files)]);
+    await writeInitialState(state, { stores, outcomes: previewOutcomes, now: getPreviewNow() });
+  },
+  async start() {
+    // On a phone the fonts are present before the first layout.
+    await Promise.all([...document.fonts].map((font) => font.load()));
+    emulateFontScale(previewSettings.get().fontScale);
+    root.render(<App services={services} />);
+  },
+};
+
+if (!new URLSearchParams(location.search).has('paused')) {
+  window.preview.start();
+}
