@@ -16,6 +16,7 @@ export * from './display/Disclaimer';
 export * from './display/Icon';
 export * from './display/ListRow';
 export * from './display/Pill';
+export * from './display/PrescriptionProgress';
 export * from './display/ProgressBar';
 export * from './display/Ring';
 export * from './display/SectionHeader';
