@@ -3,7 +3,7 @@ import { getWindowEndingAt, shiftDays, type LocalDate } from '../dates';
 import type { Diary } from '../diary';
 import { BODY_ZONES, type BodyZone, type DayEntry } from '../records';
 import { getReferenceDate } from '../referenceDate';
-import { calculateMean, subtractMeans } from './samples';
+import { calculateMean, subtractMeans } from './means';
 
 export const BODY_MAP_WINDOW_DAYS = 30;
 export const BODY_MAP_TREND_POINTS = 10;

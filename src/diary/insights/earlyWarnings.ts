@@ -3,7 +3,7 @@ import { getWindowEndingAt, listDates, shiftDays, type DateRange, type LocalDate
 import type { Diary } from '../diary';
 import { SWELLING_LEVELS, type DayEntry } from '../records';
 import { getReferenceDate } from '../referenceDate';
-import { calculateMean, subtractMeans, sumEntries } from './samples';
+import { calculateMean, subtractMeans, sumEntries } from './means';
 
 export const WARNING_RECENT_DAYS = 7;
 export const WARNING_BASELINE_DAYS = 21;

@@ -1,7 +1,7 @@
 import type { Diary } from '../diary';
 import type { DayEntry } from '../records';
 import type { Preferences } from '../settings';
-import { calculateMean, subtractMeans, type Sample } from './samples';
+import { calculateMean, subtractMeans, type Sample } from './means';
 
 export const TRIGGER_MIN_GROUP_DAYS = 5;
 export const SHORT_WEAR_HOURS = 8;
