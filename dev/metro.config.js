@@ -34,6 +34,11 @@ function enhanceMiddleware(metroMiddleware) {
 }
 
 module.exports = mergeConfig(releaseConfig, {
-  resolver: { platforms: [...releaseConfig.resolver.platforms, 'web'], resolveRequest },
+  resolver: {
+    platforms: [...releaseConfig.resolver.platforms, 'web'],
+    resolveRequest,
+    // Playwright deletes this directory while the file watcher runs.
+    blockList: [releaseConfig.resolver.blockList, /[/\\]test-results([/\\].*)?$/].flat(),
+  },
   server: { enhanceMiddleware },
 });

@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 import { VARIANTS } from './support/variants';
 
 const AXE_CONTEXT = {
-  include: '#root',
+  include: 'body',
   // Paper hides its icons with `accessibilityElementsHidden`, which react-native-web ignores.
   exclude: '[role="img"][style*="MaterialDesignIcons"]',
 };

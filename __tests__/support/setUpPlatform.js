@@ -15,6 +15,11 @@ NativeModules.PlatformConstants.getConstants = () => ({
 
 setUpTests();
 
+// @react-navigation/stack reads this deprecated export on import, which would print a warning for every test file.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+Reflect.get(require('react-native'), 'InteractionManager');
+warnSpy.mockRestore();
+
 // A test fails when it logs an error or a warning. One that expects a message replaces the method with `jest.spyOn`.
 const unexpectedMessages = [];
 
