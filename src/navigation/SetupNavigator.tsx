@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { ProfileSetup } from '../screens/ProfileSetup';
 import { Welcome } from '../screens/Welcome';
 import type { SetupScreenParams } from './routes';
 import { useStackOptions } from './useStackOptions';
@@ -9,6 +10,7 @@ export function SetupNavigator() {
   return (
     <Stack.Navigator screenOptions={useStackOptions().card}>
       <Stack.Screen name="Welcome" component={Welcome} />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,3 @@
+export { ProfileEditor } from './ProfileEditor';
+export { ProfileForm } from './ProfileForm';
+export type { ProfileDetails } from './profileSchema';
