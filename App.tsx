@@ -4,7 +4,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationProvider, ErrorBoundary, ThemeProvider, ToastProvider } from './src/components';
-import { LocalizationProvider, ServicesContext, StoreProvider, TodayProvider } from './src/hooks';
+import {
+  LocalizationProvider,
+  ServicesContext,
+  StoreProvider,
+  TodayProvider,
+  useEntitlementRefresh,
+  useReminderSchedule,
+} from './src/hooks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
 
@@ -32,6 +39,8 @@ export function App({ services }: { services: Services }) {
 
 /** Toasts draw above sheets and dialogs, and those above the screens. */
 function Content() {
+  useReminderSchedule();
+  useEntitlementRefresh();
   return (
     <ToastProvider>
       <Portal.Host>

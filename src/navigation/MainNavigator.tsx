@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Report } from '../screens/Report';
 import { Settings } from '../screens/Settings';
+import { Paywall } from '../screens/Paywall';
+import { ProfileEditor } from '../screens/ProfileEditor';
 import { QuickLog } from '../screens/QuickLog';
 import { SessionEditor } from '../screens/SessionEditor';
 import type { MainScreenParams } from './routes';
@@ -15,8 +17,10 @@ export function MainNavigator() {
     <Stack.Navigator screenOptions={options.card}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={Settings} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditor} />
       <Stack.Screen name="Report" component={Report} />
       <Stack.Group screenOptions={options.modal}>
+        <Stack.Screen name="Paywall" component={Paywall} />
         <Stack.Screen name="QuickLog" component={QuickLog} />
       </Stack.Group>
       <Stack.Group screenOptions={options.sheet}>

@@ -4,10 +4,12 @@ import { Calendar } from '../screens/Calendar';
 import { Dashboard } from '../screens/Dashboard';
 import { Documents } from '../screens/Documents';
 import { Insights } from '../screens/Insights';
+import { ReminderOffer } from '../screens/ReminderOffer';
 import { Therapy } from '../screens/Therapy';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams, TabScreenParams } from './routes';
 import { TABS } from './tabs';
+import { useReminderNavigation } from './useReminderNavigation';
 import { useStackOptions } from './useStackOptions';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -30,13 +32,18 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useReminderNavigation();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, firstScreen }) => (
-        <Tab.Screen key={name} name={name}>
-          {() => <TabStack firstScreen={firstScreen} />}
-        </Tab.Screen>
-      ))}
-    </Tab.Navigator>
+    <>
+      {' '}
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name, firstScreen }) => (
+          <Tab.Screen key={name} name={name}>
+            {() => <TabStack firstScreen={firstScreen} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+      <ReminderOffer />
+    </>
   );
 }

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow, SectionHeader } from '../../components';
+import { getTimestampDate } from '../../diary';
+import { useConfirmation, useDiary, useFormatter, usePreferences, useStore, useToast, useToday } from '../../hooks';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRecentDate } = useFormatter();
+  const { lastBackupAt } = usePreferences();
+  const { dayEntries } = useDiary();
+  const today = useToday();
+  const store = useStore();
+  const toast = useToast();
+  const requestConfirmation = useConfirmation();
+
+  const backupStatus = lastBackupAt
+    ? t('settings.lastBackup', { date: formatRecentDate(getTimestampDate(lastBackupAt), today) })
+    : t('settings.noBackup');
+
+  async function handleDeleteAll() {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.deleteAll.title'),
+      message: `${t('settings.deleteAll.message', { count: dayEntries.length })}\n\n${backupStatus}`,
+      confirmLabel: t('settings.deleteAll.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await store.deleteAllData().then(
+        () => toast.showSuccess(t('settings.deleteAll.done')),
+        () => toast.showError(t('settings.deleteAll.failed')),
+      );
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('settings.data')} />
+      <ListGroup>
+        <ListRow
+          icon="content-save-outline"
+          tone="green"
+          title={t('settings.createBackup')}
+          subtitle={backupStatus}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <ListRow
+          icon="backup-restore"
+          tone="teal"
+          title={t('onboarding.restore')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <ListRow icon="trash-can-outline" tone="red" title={t('settings.deleteAll.label')} onPress={handleDeleteAll} />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ListGroup, Notice, SectionHeader } from '../../components';
+import type { Reminder } from '../../diary';
+import { useCommit, useServices, useStoredData } from '../../hooks';
+import { ReminderRow } from './ReminderRow';
+import { useNotificationPermission } from './useNotificationPermission';
+
+export function ReminderSection() {
+  const { t } = useTranslation();
+  const { deviceSettings } = useServices();
+  const reminders = useStoredData((data) => data.reminders);
+  const commit = useCommit();
+  const { isDenied, requestPermission } = useNotificationPermission();
+
+  // A reminder stays enabled without permission, so that it starts as soon as permission is granted.
+  async function updateReminder({ kind }: Reminder, changes: Partial<Reminder>) {
+    if (changes.enabled) {
+      await requestPermission();
+    }
+    await commit((data) => ({
+      ...data,
+      reminders: data.reminders.map((reminder) => (reminder.kind === kind ? { ...reminder, ...changes } : reminder)),
+    }));
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('reminders.title')} />
+      {isDenied && (
+        <Notice
+          tone="amber"
+          icon="bell-off-outline"
+          title={t('reminders.denied.title')}
+          message={t('reminders.denied.message')}
+        >
+          <Button
+            label={t('common.openSettings')}
+            variant="secondary"
+            isCompact
+            onPress={() => deviceSettings.openAppSettings()}
+          />
+        </Notice>
+      )}
+      <ListGroup>
+        {reminders.map((reminder) => (
+          <ReminderRow
+            key={reminder.kind}
+            reminder={reminder}
+            onChange={(changes) => updateReminder(reminder, changes)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
