@@ -36,3 +36,6 @@ export * from './layout/Headers';
 export * from './layout/Screen';
 export * from './layout/SheetScreen';
 export * from './ThemeProvider';
+export * from './progress/LightPill';
+export * from './progress/ReadinessRing';
+export * from './progress/ReportRow';

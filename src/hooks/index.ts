@@ -1,3 +1,4 @@
+export * from './useBodyFormatter';
 export * from './useCommit';
 export * from './useDiscardGuard';
 export * from './useEntitlement';

@@ -1,3 +1,52 @@
 import type { weight as english } from '../en/weight';
 
-export const weight: typeof english = {};
+export const weight: typeof english = {
+  title: 'Gewicht',
+  add: 'Gewicht eintragen',
+  edit: 'Gewicht bearbeiten',
+  saved: 'Gewicht gespeichert: {{amount}}',
+  deleted: 'Gewicht gelöscht',
+  deleteTitle: 'Dieses Gewicht löschen?',
+  replaceTitle: 'Gewicht dieses Tages ersetzen?',
+  empty: { title: 'Noch kein Gewicht', hint: 'Trage dein erstes Gewicht ein, um BMI und Verlauf zu sehen.' },
+  noHeight: { message: 'Für deinen BMI fehlt noch deine Größe.', action: 'Größe eintragen' },
+  metric: { label: 'Diagramm', weight: 'Gewicht', bmi: 'BMI' },
+  bmi: 'BMI {{value}}',
+  bmiStatus: { green: 'Unter Grenze', amber: 'Nahe Grenze', red: 'Grenze erreicht', grey: 'Unbekannt' },
+  threshold: 'Deine Grenze: BMI {{threshold}} · {{weight}}',
+  change: {
+    less: '{{amount}} weniger als am {{date}}',
+    more: '{{amount}} mehr als am {{date}}',
+    none: 'Genauso viel wie am {{date}}',
+  },
+  trend: {
+    chart: 'Diagramm: {{title}}',
+    latest: 'Zuletzt, {{date}}',
+    onlyValue: 'Mit einem zweiten Eintrag siehst du hier die Veränderung.',
+    firstValue: 'Der erste Eintrag in diesem Diagramm',
+    period: { label: 'Zeitraum', sixMonths: '6 Monate', year: '1 Jahr', all: 'Alles' },
+  },
+  entries: 'Einträge',
+  deleteMessage: '{{amount}} vom {{date}} wird aus deinem Tagebuch entfernt.',
+  replace: {
+    message: 'Für den {{date}} sind schon {{oldAmount}} eingetragen. Der Wert wird durch {{newAmount}} ersetzt.',
+    confirm: 'Ersetzen',
+  },
+  measurements: {
+    title: 'Umfänge',
+    add: 'Umfang eintragen',
+    edit: 'Umfang bearbeiten',
+    site: 'Körperstelle',
+    circumference: 'Umfang',
+    hint: 'Miss immer an derselben Stelle und zur selben Tageszeit.',
+    saved: '{{site}} gespeichert: {{amount}}',
+    deleted: 'Umfang gelöscht',
+    deleteTitle: 'Diesen Umfang löschen?',
+    replaceTitle: 'Umfang dieses Tages ersetzen?',
+    empty: {
+      title: 'Noch keine Umfänge',
+      hint: 'Umfänge zeigen Veränderungen, die die Waage nicht sieht. Sie stehen auch in deinem Klinikbericht.',
+    },
+    emptySite: { title: '{{site}}: noch nicht gemessen', hint: 'Trage einen Umfang ein, um den Verlauf zu sehen.' },
+  },
+};

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { BmiAssessment, LocalDate } from '../diary';
+import { useFormatter } from './useLocalization';
+import { useToday } from './useToday';
+
+export type BodyUnit = 'kg' | 'cm';
+
+export interface BodyFormatter {
+  /** `90.0 kg`, or `93.55 kg` for a value with two decimals. */
+  formatAmount(value: number, unit: BodyUnit): string;
+  /** As `formatAmount`, with a sign. */
+  formatAmountDifference(difference: number, unit: BodyUnit): string;
+  /** `2.4 kg less than on 1 February`. */
+  describeChange(difference: number, unit: BodyUnit, earlierDate: LocalDate): string;
+  formatBmi(bmi: BmiAssessment): string;
+}
+
+const NO_BREAK_SPACE = '\u00A0';
+
+const getFractionDigits = (value: number) => (Number.isInteger(value) ? 1 : undefined);
+
+/** Formats weights, circumferences and the BMI. */
+export function useBodyFormatter(): BodyFormatter {
+  const { t } = useTranslation();
+  const { formatDecimal, formatDifference, formatRecentDate } = useFormatter();
+  const today = useToday();
+
+  function formatAmount(value: number, unit: BodyUnit) {
+    return formatDecimal(value, getFractionDigits(value)) + NO_BREAK_SPACE + unit;
+  }
+
+  return {
+    formatAmount,
+    formatAmountDifference: (difference, unit) =>
+      formatDifference(difference, getFractionDigits(difference)) + NO_BREAK_SPACE + unit,
+    describeChange(difference, unit, earlierDate) {
+      const date = formatRecentDate(earlierDate, today);
+      if (difference === 0) {
+        return t('weight.change.none', { date });
+      }
+      const amount = formatAmount(Math.abs(difference), unit);
+      return t(difference < 0 ? 'weight.change.less' : 'weight.change.more', { amount, date });
+    },
+    formatBmi: ({ displayValue, fractionDigits }) => formatDecimal(displayValue, fractionDigits),
+  };
+}
