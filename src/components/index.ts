@@ -22,6 +22,7 @@ export * from './display/ProgressBar';
 export * from './display/Ring';
 export * from './display/SectionHeader';
 export * from './display/StatTiles';
+export * from './display/StoredImage';
 export * from './feedback/ConfirmationProvider';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorBoundary';

@@ -9,5 +9,6 @@ export * from './useOnForeground';
 export * from './useReminderSchedule';
 export * from './useServices';
 export * from './useStore';
+export * from './useStoredFile';
 export * from './useTheme';
 export * from './useToday';
