@@ -1,2 +1,4 @@
+export * from './breakdowns';
+export * from './intervals';
 export * from './periodSummary';
 export * from './reportPeriods';

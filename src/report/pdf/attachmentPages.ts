@@ -1,0 +1,68 @@
+import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import type { DiaryDocument } from '../../diary';
+import type { FileSystem } from '../../services';
+import type { AttachmentProblem } from '../attachment';
+import { loadPdfLib } from '../libraries';
+
+const IMAGE_MARGIN_POINTS = 36;
+/** pdf-lib has no error class for a file that needs a password. */
+const PASSWORD_ERROR_MESSAGE = 'NEEDS PASSWORD';
+
+/** pdf-lib skips an object that it cannot parse, which would leave the page that refers to it blank. */
+function assertPagesComplete(source: PDFDocument): void {
+  const { PDFArray, PDFName, PDFStream } = loadPdfLib();
+  const pages = source.getPages();
+  const declaredPageCount = source.catalog.Pages().Count().asNumber();
+  if (pages.length === 0 || pages.length < declaredPageCount) {
+    throw new Error(`The PDF declares ${declaredPageCount} pages, of which ${pages.length} are readable`);
+  }
+  pages.forEach(({ node }, pageIndex) => {
+    const contents = node.Contents();
+    const references = contents instanceof PDFArray ? contents.asArray() : [node.get(PDFName.of('Contents'))];
+    if (references.some((reference) => reference && !(source.context.lookup(reference) instanceof PDFStream))) {
+      throw new Error(`The content of the page at index ${pageIndex} is unreadable`);
+    }
+  });
+}
+
+/** Returns copies of all pages of a PDF, which belong to `target` but are not yet part of its page tree. */
+export async function copyPdfPages(target: PDFDocument, base64: string): Promise<PDFPage[]> {
+  // The empty password decrypts files that only restrict editing; `ignoreEncryption` would garble their content.
+  const source = await loadPdfLib().PDFDocument.load(base64, { password: '', updateMetadata: false });
+  assertPagesComplete(source);
+  return target.copyPages(source, source.getPageIndices());
+}
+
+/** Images are stored upright, so the page only has to match their orientation. */
+async function createImagePage(target: PDFDocument, { mimeType }: DiaryDocument, base64: string): Promise<PDFPage> {
+  const { PageSizes, PDFPage: Page } = loadPdfLib();
+  const image = mimeType === 'image/png' ? await target.embedPng(base64) : await target.embedJpg(base64);
+  const [shortEdge, longEdge] = PageSizes.A4;
+  const [pageWidth, pageHeight] = image.width > image.height ? [longEdge, shortEdge] : [shortEdge, longEdge];
+  const size = image.scaleToFit(pageWidth - 2 * IMAGE_MARGIN_POINTS, pageHeight - 2 * IMAGE_MARGIN_POINTS);
+  const page = Page.create(target);
+  page.setSize(pageWidth, pageHeight);
+  page.drawImage(image, { ...size, x: (pageWidth - size.width) / 2, y: (pageHeight - size.height) / 2 });
+  return page;
+}
+
+/** Returns either all pages of `document` or the problem that prevents attaching it. */
+export async function createAttachmentPages(
+  target: PDFDocument,
+  document: DiaryDocument,
+  fileSystem: FileSystem,
+): Promise<{ pages: PDFPage[]; problem: AttachmentProblem | null }> {
+  const path = `${fileSystem.documentsDirectory}/${document.filePath}`;
+  if (!(await fileSystem.exists(path))) {
+    return { pages: [], problem: 'missing' };
+  }
+  try {
+    const base64 = await fileSystem.readFile(path, 'base64');
+    const isPdf = document.mimeType === 'application/pdf';
+    const pages = isPdf ? await copyPdfPages(target, base64) : [await createImagePage(target, document, base64)];
+    return { pages, problem: null };
+  } catch (error) {
+    const needsPassword = error instanceof Error && error.message === PASSWORD_ERROR_MESSAGE;
+    return { pages: [], problem: needsPassword ? 'passwordProtected' : 'damaged' };
+  }
+}

@@ -1,0 +1,30 @@
+import type { Cell, ExportTable } from './tables';
+
+/** Without it, Excel reads the file in a legacy code page and garbles umlauts. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Text that a spreadsheet would evaluate as a formula. */
+const FORMULA_PATTERN = /^\s*[=+\-@]/;
+const QUOTED_CHARACTERS = /[",;\t\r\n]/;
+
+function formatText(text: string): string {
+  const inertText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return QUOTED_CHARACTERS.test(inertText) ? `"${inertText.replace(/"/g, '""')}"` : inertText;
+}
+
+function formatCell(cell: Cell, decimalMark: string): string {
+  if (typeof cell === 'string') {
+    return formatText(cell);
+  }
+  if (typeof cell === 'number') {
+    return String(cell).replace('.', decimalMark);
+  }
+  // Excel recognizes ISO dates in every region.
+  return cell?.date ?? '';
+}
+
+/** Excel expects semicolons in the regions whose decimal mark is a comma, and commas elsewhere. */
+export function formatCsv({ headers, rows }: ExportTable, regionalDecimalMark: string): string {
+  const [decimalMark, separator] = regionalDecimalMark === ',' ? [',', ';'] : ['.', ','];
+  const lines = [headers, ...rows].map((row) => row.map((cell) => formatCell(cell, decimalMark)).join(separator));
+  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
+}
