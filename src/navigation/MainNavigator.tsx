@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Report } from '../screens/Report';
 import { Settings } from '../screens/Settings';
+import { Backup } from '../screens/Backup';
+import { Restore } from '../screens/Restore';
 import { Paywall } from '../screens/Paywall';
 import { ProfileEditor } from '../screens/ProfileEditor';
 import { QuickLog } from '../screens/QuickLog';
@@ -18,6 +20,8 @@ export function MainNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditor} />
+      <Stack.Screen name="Backup" component={Backup} />
+      <Stack.Screen name="Restore" component={Restore} />
       <Stack.Screen name="Report" component={Report} />
       <Stack.Group screenOptions={options.modal}>
         <Stack.Screen name="Paywall" component={Paywall} />

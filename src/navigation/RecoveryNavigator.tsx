@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Recovery } from '../screens/Recovery';
+import { Restore } from '../screens/Restore';
 import type { RecoveryScreenParams } from './routes';
 import { useStackOptions } from './useStackOptions';
 
@@ -9,6 +10,7 @@ export function RecoveryNavigator() {
   return (
     <Stack.Navigator screenOptions={useStackOptions().card}>
       <Stack.Screen name="Recovery" component={Recovery} />
+      <Stack.Screen name="Restore" component={Restore} />
     </Stack.Navigator>
   );
 }

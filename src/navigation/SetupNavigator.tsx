@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { ProfileSetup } from '../screens/ProfileSetup';
 import { Welcome } from '../screens/Welcome';
+import { Restore } from '../screens/Restore';
 import type { SetupScreenParams } from './routes';
 import { useStackOptions } from './useStackOptions';
 
@@ -11,6 +12,7 @@ export function SetupNavigator() {
     <Stack.Navigator screenOptions={useStackOptions().card}>
       <Stack.Screen name="Welcome" component={Welcome} />
       <Stack.Screen name="ProfileSetup" component={ProfileSetup} />
+      <Stack.Screen name="Restore" component={Restore} />
     </Stack.Navigator>
   );
 }

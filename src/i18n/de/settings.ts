@@ -14,8 +14,6 @@ export const settings: typeof english = {
   appearances: { dark: 'Dunkel', light: 'Hell', system: 'System' },
   data: 'Deine Daten',
   createBackup: 'Tagebuch sichern',
-  lastBackup: 'Letzte Sicherung: {{date}}',
-  noBackup: 'Noch keine Sicherung',
   deleteAll: {
     label: 'Alle Daten löschen',
     title: 'Alle Daten löschen?',

@@ -12,8 +12,6 @@ export const settings = {
   appearances: { dark: 'Dark', light: 'Light', system: 'System' },
   data: 'Your data',
   createBackup: 'Back up your diary',
-  lastBackup: 'Last backup: {{date}}',
-  noBackup: 'No backup yet',
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',

@@ -1,28 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '../../components';
-import { getTimestampDate } from '../../diary';
-import { useConfirmation, useDiary, useFormatter, usePreferences, useStore, useToast, useToday } from '../../hooks';
+import { useConfirmation, useDiary, useLastBackupText, useStore, useToast } from '../../hooks';
 
 export function DataSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRecentDate } = useFormatter();
-  const { lastBackupAt } = usePreferences();
+  const lastBackupText = useLastBackupText();
   const { dayEntries } = useDiary();
-  const today = useToday();
   const store = useStore();
   const toast = useToast();
   const requestConfirmation = useConfirmation();
 
-  const backupStatus = lastBackupAt
-    ? t('settings.lastBackup', { date: formatRecentDate(getTimestampDate(lastBackupAt), today) })
-    : t('settings.noBackup');
-
   async function handleDeleteAll() {
     const isConfirmed = await requestConfirmation({
       title: t('settings.deleteAll.title'),
-      message: `${t('settings.deleteAll.message', { count: dayEntries.length })}\n\n${backupStatus}`,
+      message: `${t('settings.deleteAll.message', { count: dayEntries.length })}\n\n${lastBackupText}`,
       confirmLabel: t('settings.deleteAll.confirm'),
       isDestructive: true,
     });
@@ -42,7 +35,7 @@ export function DataSection() {
           icon="content-save-outline"
           tone="green"
           title={t('settings.createBackup')}
-          subtitle={backupStatus}
+          subtitle={lastBackupText}
           onPress={() => navigation.navigate('Backup')}
         />
         <ListRow

@@ -1,3 +1,0 @@
-import type { Scene } from '../support/scenes';
-
-export const scenes: Scene[] = [{ name: 'fresh-install' }];

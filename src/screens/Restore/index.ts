@@ -1,0 +1,1 @@
+export { Restore } from './Restore';
