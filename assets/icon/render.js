@@ -13,13 +13,13 @@ const markSvg = readFileSync(path.join(__dirname, 'mark.svg'), 'utf8');
 
 /** `markScale` is the mark's share of the drawable's width. `color` replaces the colours of the mark. */
 function writeVectorDrawable(name, { sizeDp, markScale, color }) {
-  const paths = [...markSvg.matchAll(/<path stroke="(.+?)" d="(.+?)"/g)].map(
-    ([, markColor, pathData]) => `        <path
+  const paths = [...markSvg.matchAll(/<path stroke="(.+?)" stroke-width="(.+?)" d="(.+?)"/g)].map(
+    ([, markColor, strokeWidth, pathData]) => `        <path
             android:pathData="${pathData}"
             android:strokeColor="${color ?? markColor}"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
-            android:strokeWidth="10" />`,
+            android:strokeWidth="${strokeWidth}" />`,
   );
   writeFileSync(
     path.join(ANDROID_RESOURCES, 'drawable', `${name}.xml`),
@@ -52,14 +52,14 @@ async function writePng(page, outputPath, { sizePixels, markScale, background })
 
 async function renderIcons() {
   // A launcher shows the central 72 of the 108 dp.
-  writeVectorDrawable('ic_launcher_foreground', { sizeDp: 108, markScale: 0.48 });
-  writeVectorDrawable('ic_notification', { sizeDp: 24, markScale: 0.96, color: '#FFFFFF' });
+  writeVectorDrawable('ic_launcher_foreground', { sizeDp: 108, markScale: 0.46 });
+  writeVectorDrawable('ic_notification', { sizeDp: 24, markScale: 0.92, color: '#FFFFFF' });
 
   const browser = await chromium.launch({ executablePath: execSync('command -v chromium').toString().trim() });
   const page = await browser.newPage();
   await writePng(page, path.join(IOS_ASSETS, 'AppIcon.appiconset/AppIcon.png'), {
     sizePixels: 1024,
-    markScale: 0.72,
+    markScale: 0.68,
     background: BACKGROUND_COLOR,
   });
   for (const scale of [2, 3]) {
@@ -72,7 +72,7 @@ async function renderIcons() {
   for (const [density, scale] of Object.entries(ANDROID_DENSITIES)) {
     await writePng(page, path.join(ANDROID_RESOURCES, `mipmap-${density}/ic_launcher.png`), {
       sizePixels: 48 * scale,
-      markScale: 0.68,
+      markScale: 0.64,
       background: `radial-gradient(closest-side, ${BACKGROUND_COLOR} calc(92% - 1px), transparent 92%)`,
     });
   }

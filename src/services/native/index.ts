@@ -1,6 +1,8 @@
+import { Platform } from 'react-native';
 import type { Services } from '..';
 import { archiver } from './archiver';
 import { DateTimeDialog } from './DateTimeDialog';
+import { DateTimeSheet } from './DateTimeSheet';
 import { deviceSettings } from './deviceSettings';
 import { documentViewer } from './documentViewer';
 import { filePicker } from './filePicker';
@@ -40,6 +42,6 @@ export function createNativeServices(): Services {
     billing: unavailableBilling,
     AdBanner: UnavailableAdBanner,
     BlurSurface: NativeBlurSurface,
-    DateTimePicker: DateTimeDialog,
+    DateTimePicker: Platform.OS === 'ios' ? DateTimeSheet : DateTimeDialog,
   };
 }

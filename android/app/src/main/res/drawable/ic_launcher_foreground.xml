@@ -4,15 +4,15 @@
     android:height="108dp"
     android:viewportWidth="100"
     android:viewportHeight="100">
-    <group android:pivotX="50" android:pivotY="50" android:scaleX="0.48" android:scaleY="0.48">
+    <group android:pivotX="50" android:pivotY="50" android:scaleX="0.46" android:scaleY="0.46">
         <path
-            android:pathData="M58.01 8.77A42 42 0 0 1 81.70 22.45M89.71 36.33A42 42 0 0 1 89.71 63.67M81.70 77.55A42 42 0 0 1 58.01 91.23M41.99 91.23A42 42 0 0 1 18.30 77.55M10.29 63.67A42 42 0 0 1 10.29 36.33M18.30 22.45A42 42 0 0 1 41.99 8.77"
+            android:pathData="M59.60 7.06A44 44 0 0 1 82.39 20.22M91.99 36.84A44 44 0 0 1 91.99 63.16M82.39 79.78A44 44 0 0 1 59.60 92.94M40.40 92.94A44 44 0 0 1 17.61 79.78M8.01 63.16A44 44 0 0 1 8.01 36.84M17.61 20.22A44 44 0 0 1 40.40 7.06"
             android:strokeColor="#5AA9FF"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
-            android:strokeWidth="10" />
+            android:strokeWidth="11" />
         <path
-            android:pathData="M33 52L45 63.5L67 39"
+            android:pathData="M33 52L45 64L69 38"
             android:strokeColor="#22C55E"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
