@@ -42,4 +42,6 @@ export * from './layout/SheetScreen';
 export * from './progress/LightPill';
 export * from './progress/ReadinessRing';
 export * from './progress/ReportRow';
+export * from './readings/ReadingList';
+export * from './readings/TrendCard';
 export * from './ThemeProvider';

@@ -9,6 +9,7 @@ export * from './useLayout';
 export * from './useLocalization';
 export * from './useOnForeground';
 export * from './useReminderSchedule';
+export * from './useReadingConfirmations';
 export * from './useServices';
 export * from './useStore';
 export * from './useStoredFile';

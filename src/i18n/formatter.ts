@@ -18,6 +18,7 @@ const DAY_FIRST_PATTERNS = {
   monthYearShort: 'LLL yyyy',
   month: 'LLLL',
   monthShort: 'LLL',
+  year: 'yyyy',
 };
 
 export type DateStyle = keyof typeof DAY_FIRST_PATTERNS;

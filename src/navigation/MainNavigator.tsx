@@ -3,10 +3,12 @@ import { Report } from '../screens/Report';
 import { Settings } from '../screens/Settings';
 import { Backup } from '../screens/Backup';
 import { Restore } from '../screens/Restore';
+import { MeasurementEditor } from '../screens/MeasurementEditor';
 import { Paywall } from '../screens/Paywall';
 import { ProfileEditor } from '../screens/ProfileEditor';
 import { QuickLog } from '../screens/QuickLog';
 import { SessionEditor } from '../screens/SessionEditor';
+import { WeightEditor } from '../screens/WeightEditor';
 import type { MainScreenParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -28,6 +30,8 @@ export function MainNavigator() {
         <Stack.Screen name="QuickLog" component={QuickLog} />
       </Stack.Group>
       <Stack.Group screenOptions={options.sheet}>
+        <Stack.Screen name="WeightEditor" component={WeightEditor} />
+        <Stack.Screen name="MeasurementEditor" component={MeasurementEditor} />
         <Stack.Screen name="SessionEditor" component={SessionEditor} />
       </Stack.Group>
     </Stack.Navigator>

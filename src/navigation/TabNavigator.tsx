@@ -1,11 +1,14 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Calendar } from '../screens/Calendar';
+import { Checklist } from '../screens/Checklist';
 import { Dashboard } from '../screens/Dashboard';
 import { Documents } from '../screens/Documents';
 import { Insights } from '../screens/Insights';
+import { Measurements } from '../screens/Measurements';
 import { ReminderOffer } from '../screens/ReminderOffer';
 import { Therapy } from '../screens/Therapy';
+import { Weight } from '../screens/Weight';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams, TabScreenParams } from './routes';
 import { TABS } from './tabs';
@@ -23,6 +26,9 @@ function TabStack({ firstScreen }: { firstScreen: keyof TabScreenParams }) {
       <Stack.Screen name="Therapy" component={Therapy} />
       <Stack.Screen name="Documents" component={Documents} />
       <Stack.Screen name="Insights" component={Insights} />
+      <Stack.Screen name="Checklist" component={Checklist} />
+      <Stack.Screen name="Weight" component={Weight} />
+      <Stack.Screen name="Measurements" component={Measurements} />
     </Stack.Navigator>
   );
 }
@@ -35,7 +41,6 @@ export function TabNavigator() {
   useReminderNavigation();
   return (
     <>
-      {' '}
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {TABS.map(({ name, firstScreen }) => (
           <Tab.Screen key={name} name={name}>

@@ -8,7 +8,6 @@ export const checklist: typeof english = {
   allComplete: 'Dein Nachweis ist vollständig',
   explanation: 'Das zeigt, wie vollständig dein Nachweis ist. Über eine OP entscheiden deine Ärztinnen und Ärzte.',
   state: { empty: 'noch offen', partial: 'begonnen', complete: 'erledigt' },
-  countOfTarget: '{{value}} von {{target}}',
   documentedDays: {
     title: '{{target}} Tage dokumentiert',
     hint_one: 'Noch ein Tag',
@@ -19,7 +18,12 @@ export const checklist: typeof english = {
     title: 'Kompression belegt',
     hint: 'An mindestens {{target}} der letzten {{windowDays}} Tage getragen',
   },
-  therapy: { title: 'Regelmäßige Therapie', hint: 'Wochen mit Lymphdrainage oder manueller Therapie' },
+  therapy: {
+    title: 'Regelmäßige Therapie',
+    value_one: '{{count}} Woche',
+    value_other: '{{count}} Wochen',
+    hint: 'Lymphdrainage oder manuelle Therapie in {{target}} verschiedenen Wochen',
+  },
   profile: {
     title: 'Vollständiges Profil',
     completeHint: 'Größe, Geburtsdatum, Therapiebeginn und BMI-Grenze sind eingetragen',
@@ -41,7 +45,7 @@ export const checklist: typeof english = {
   },
   clinics: {
     title: 'Was Kliniken in Deutschland fragen',
-    subtitle: 'Das ändert weder deine Ampeln noch deine Prozentzahl.',
+    decision: 'Deine Klinik entscheidet.',
     span: {
       title: 'Tagebuch umfasst sechs Monate',
       yes: 'Ja',
@@ -50,17 +54,18 @@ export const checklist: typeof english = {
       noEntries: 'Die sechs Monate beginnen mit deinem ersten Eintrag.',
     },
     weight: {
-      title: 'Gewicht in den letzten sechs Monaten',
-      missing: 'Dafür braucht es zwei Werte aus dieser Zeit.',
+      title: 'Gewichts\u00ADveränderung',
+      hint: 'In den letzten sechs Monaten: {{range}}',
+      missing: 'Dafür braucht es zwei Werte aus den letzten sechs Monaten.',
     },
     waist: {
       title: 'Taille ÷ Größe',
       range: 'Gefragt bei einem BMI von {{min}} bis {{max}}.',
       limit: 'Grenze in deinem Alter: {{limit}}.',
       noBirthDate: 'Die Grenze hängt vom Alter ab: Trage dein Geburtsdatum im Profil ein.',
-      noWaist: 'Trage deinen Taillenumfang ein, um deinen Wert zu sehen.',
+      add: 'Taille eintragen',
     },
     source:
-      'Nach Presseberichten zum Beschluss des Gemeinsamen Bundesausschusses vom {{date}} (Deutsches Ärzteblatt, aponet), nicht nach der Richtlinie selbst. Deine Klinik entscheidet.',
+      'Nach Presseberichten zum Beschluss des Gemeinsamen Bundesausschusses vom {{date}} (Deutsches Ärzteblatt, aponet), nicht nach der Richtlinie selbst. Diese Werte ändern weder deine Ampeln noch deine Prozentzahl.',
   },
 };

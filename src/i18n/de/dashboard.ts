@@ -98,8 +98,8 @@ export const dashboard: typeof english = {
     logYesterday: { title: 'Gestern eintragen', hint: 'Heute zählt der Eintrag noch als zeitnah.' },
     backup: {
       title: 'Sichere dein Tagebuch',
-      firstHint: 'Ein Backup schützt deinen Nachweis, falls dein Handy verloren geht.',
-      hint: 'Dein letztes Backup war vor {{dayCount}} Tagen.',
+      firstHint: 'Eine Sicherung schützt deinen Nachweis, falls dein Handy verloren geht.',
+      hint: 'Deine letzte Sicherung war vor {{dayCount}} Tagen.',
     },
     createReport: { title: 'Dein Nachweis ist vollständig', hint: 'Erstelle den Bericht für deine Klinik.' },
     compression: {

@@ -6,7 +6,6 @@ export const checklist = {
   allComplete: 'Your record is complete',
   explanation: 'This shows how complete your record is. Your doctors decide about surgery.',
   state: { empty: 'not started', partial: 'in progress', complete: 'complete' },
-  countOfTarget: '{{value}} of {{target}}',
   documentedDays: {
     title: '{{target}} documented days',
     hint_one: 'One more day to go',
@@ -17,7 +16,12 @@ export const checklist = {
     title: 'Compression proven',
     hint: 'Worn on at least {{target}} of the last {{windowDays}} days',
   },
-  therapy: { title: 'Regular therapy', hint: 'Weeks with drainage or manual therapy' },
+  therapy: {
+    title: 'Regular therapy',
+    value_one: '{{count}} week',
+    value_other: '{{count}} weeks',
+    hint: 'Drainage or manual therapy in {{target}} different weeks',
+  },
   profile: {
     title: 'Complete profile',
     completeHint: 'Height, date of birth, therapy start and BMI limit are set',
@@ -39,7 +43,7 @@ export const checklist = {
   },
   clinics: {
     title: 'What clinics in Germany ask',
-    subtitle: 'This changes neither your lights nor your percentage.',
+    decision: 'Your clinic decides.',
     span: {
       title: 'Diary spans six months',
       yes: 'Yes',
@@ -47,15 +51,19 @@ export const checklist = {
       hint: 'Six calendar months are reached with an entry from {{date}} onwards.',
       noEntries: 'The six months begin with your first entry.',
     },
-    weight: { title: 'Weight change in the last six months', missing: 'This needs two weights in that time.' },
+    weight: {
+      title: 'Weight change',
+      hint: 'In the last six months: {{range}}',
+      missing: 'This needs two weights from the last six months.',
+    },
     waist: {
       title: 'Waist ÷ height',
       range: 'Asked at a BMI from {{min}} to {{max}}.',
       limit: 'Limit at your age: {{limit}}.',
       noBirthDate: 'The limit depends on your age: add your date of birth to your profile.',
-      noWaist: 'Add a waist measurement to see your value.',
+      add: 'Add waist measurement',
     },
     source:
-      'From press reports of the Federal Joint Committee’s decision of {{date}} (Deutsches Ärzteblatt, aponet), not from the directive itself. Your clinic decides.',
+      'From press reports of the Federal Joint Committee’s decision of {{date}} (Deutsches Ärzteblatt, aponet), not from the directive itself. These figures change neither your lights nor your percentage.',
   },
 };

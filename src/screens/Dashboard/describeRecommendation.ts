@@ -2,7 +2,7 @@ import { THERAPY_KIND_ICONS, type IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import type { LocalDate, PrescriptionStatus, Recommendation, SymptomComparison } from '../../diary';
 import type { Formatter, Translate } from '../../i18n';
-import { describeMissingFields } from '../Checklist/describeMissingFields';
+import { describeMissingFields } from '../Checklist';
 
 export const RECOMMENDATION_ICONS: Record<Recommendation['kind'], { icon: IconName; tone: Tone }> = {
   followUpPrescription: { icon: 'file-alert-outline', tone: 'amber' },

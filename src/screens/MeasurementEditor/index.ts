@@ -1,0 +1,3 @@
+export { MeasurementEditor } from './MeasurementEditor';
+export { useDeleteMeasurement } from './useDeleteMeasurement';
+export { SiteChips } from './SiteChips';

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddButton, Button, EmptyState, ReadingList, Screen, StackHeader, TrendCard } from '../../components';
+import { listMeasurementReadings, subtractDecimals, type MeasurementReading } from '../../diary';
+import { useBodyFormatter, useDiary, useFormatter, useToday } from '../../hooks';
+import { SiteChips, useDeleteMeasurement } from '../MeasurementEditor';
+import { useShownSite } from './useShownSite';
+
+export function Measurements() {
+  const { t } = useTranslation();
+  const { formatRecentDate } = useFormatter();
+  const { formatAmount, formatAmountDifference, describeChange } = useBodyFormatter();
+  const navigation = useNavigation();
+  const deleteMeasurement = useDeleteMeasurement();
+  const diary = useDiary();
+  const today = useToday();
+  const [site, setSite] = useShownSite(diary.measurements);
+  const readings = useMemo(() => listMeasurementReadings(diary, site), [diary, site]);
+  const points = useMemo(
+    () => readings.map(({ measurement }) => ({ date: measurement.date, value: measurement.circumferenceCm })),
+    [readings],
+  );
+  const siteName = t(`record.measurementSite.${site}`);
+  const hasMeasurements = diary.measurements.length > 0;
+  const emptyStateKey = hasMeasurements ? 'weight.measurements.emptySite' : 'weight.measurements.empty';
+  const openNewMeasurement = () => navigation.navigate('MeasurementEditor', { site });
+
+  function describeReading({ measurement, differenceCm }: MeasurementReading) {
+    return {
+      title: formatAmount(measurement.circumferenceCm, 'cm'),
+      subtitle: formatRecentDate(measurement.date, today),
+      value: differenceCm === null ? undefined : formatAmountDifference(differenceCm, 'cm'),
+    };
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('weight.measurements.title')} />}>
+      <ReadingList
+        readings={readings}
+        header={
+          <>
+            {hasMeasurements && <SiteChips value={site} onChange={setSite} />}
+            <TrendCard
+              title={siteName}
+              points={points}
+              formatValue={({ value }) => formatAmount(value, 'cm')}
+              describeChange={(point, firstPoint) =>
+                describeChange(subtractDecimals(point.value, firstPoint.value), 'cm', firstPoint.date)
+              }
+            />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="tape-measure"
+            tone="teal"
+            title={t(`${emptyStateKey}.title`, { site: siteName })}
+            hint={t(`${emptyStateKey}.hint`)}
+          >
+            <Button icon="plus" label={t('weight.measurements.add')} onPress={openNewMeasurement} />
+          </EmptyState>
+        }
+        getId={({ measurement }) => measurement.id}
+        describeReading={describeReading}
+        onEdit={({ measurement }) => navigation.navigate('MeasurementEditor', { measurementId: measurement.id })}
+        onDelete={({ measurement }) => deleteMeasurement(measurement)}
+      />
+      {readings.length > 0 && (
+        <AddButton accessibilityLabel={t('weight.measurements.add')} onPress={openNewMeasurement} />
+      )}
+    </Screen>
+  );
+}
