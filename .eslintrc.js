@@ -32,7 +32,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'android/', 'ios/', '!.eslintrc.js', '!.prettierrc.js'],
+  ignorePatterns: ['build/', 'android/', 'ios/', '!.ci', '!.eslintrc.js', '!.prettierrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   rules: {
     curly: 'error',
