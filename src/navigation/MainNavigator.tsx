@@ -3,8 +3,13 @@ import { Report } from '../screens/Report';
 import { Settings } from '../screens/Settings';
 import { Backup } from '../screens/Backup';
 import { Restore } from '../screens/Restore';
+import { DocumentEditor } from '../screens/DocumentEditor';
+import { DocumentViewer } from '../screens/DocumentViewer';
 import { MeasurementEditor } from '../screens/MeasurementEditor';
 import { Paywall } from '../screens/Paywall';
+import { PhotoComparison } from '../screens/PhotoComparison';
+import { PhotoEditor } from '../screens/PhotoEditor';
+import { Photos } from '../screens/Photos';
 import { ProfileEditor } from '../screens/ProfileEditor';
 import { QuickLog } from '../screens/QuickLog';
 import { SessionEditor } from '../screens/SessionEditor';
@@ -22,6 +27,9 @@ export function MainNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditor} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewer} />
+      <Stack.Screen name="Photos" component={Photos} />
+      <Stack.Screen name="PhotoComparison" component={PhotoComparison} />
       <Stack.Screen name="Backup" component={Backup} />
       <Stack.Screen name="Restore" component={Restore} />
       <Stack.Screen name="Report" component={Report} />
@@ -30,6 +38,8 @@ export function MainNavigator() {
         <Stack.Screen name="QuickLog" component={QuickLog} />
       </Stack.Group>
       <Stack.Group screenOptions={options.sheet}>
+        <Stack.Screen name="DocumentEditor" component={DocumentEditor} />
+        <Stack.Screen name="PhotoEditor" component={PhotoEditor} />
         <Stack.Screen name="WeightEditor" component={WeightEditor} />
         <Stack.Screen name="MeasurementEditor" component={MeasurementEditor} />
         <Stack.Screen name="SessionEditor" component={SessionEditor} />

@@ -1,1 +1,37 @@
-export const photos = {};
+export const photos = {
+  title: 'Progress photos',
+  add: 'Add photo',
+  editPhoto: 'Edit photo of {{name}}',
+  compare: 'Compare',
+  selectedCount: '{{count}} of 2 selected',
+  selectionHint: 'Select two photos to compare.',
+  secondPhotoHint: 'Add a second photo in a few weeks to compare the two.',
+  privacy: 'Photos taken here stay out of your phone’s gallery. They are kept in Semestra and its backups.',
+  empty: { title: 'See what changes', hint: 'Take a photo today and another in a few weeks, then blend between them.' },
+  editor: {
+    editTitle: 'Edit photo',
+    zone: 'Body zone',
+    tip: 'The same spot, distance and light make photos easy to compare.',
+    photoRequired: 'Take or choose a photo first.',
+    removePhoto: 'Remove photo',
+    saved: 'Photo saved',
+  },
+  deletion: {
+    action: 'Delete photo',
+    title: 'Delete this photo?',
+    message: 'It will be removed from Semestra. This cannot be undone.',
+    done: 'Photo deleted',
+  },
+  comparison: {
+    before: 'Before',
+    after: 'After',
+    image: 'The later photo blended over the earlier one',
+    blend: 'Blend',
+    blendValue: '{{percent}}% of the later photo',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    apart: '{{time}} apart',
+    sameDay: 'On the same day',
+    alignmentHint: 'Line up the later photo with two fingers.',
+  },
+};

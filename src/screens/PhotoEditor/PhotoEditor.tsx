@@ -1,0 +1,98 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Button,
+  ChipGroup,
+  DateField,
+  Field,
+  FileImage,
+  FileSourcePicker,
+  IconButton,
+  Notice,
+  ReplacementFilePicker,
+  SheetScreen,
+  StoredImage,
+} from '../../components';
+import { RADII, SPACING } from '../../constants/theme';
+import { BODY_ZONES, type ProgressPhoto } from '../../diary';
+import { useDiary, useIsFileMissing, useRetainedRecord, type FileSelection } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePhotoForm } from './usePhotoForm';
+
+export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>) {
+  const { t } = useTranslation();
+  const photo = useRetainedRecord(useDiary().progressPhotos, route.params?.photoId);
+  const { form, selection, submitForm, requestDeletion } = usePhotoForm(photo);
+  const { control, formState } = form;
+  const { field: zone } = useController({ control, name: 'zone' });
+
+  return (
+    <SheetScreen
+      title={t(photo ? 'photos.editor.editTitle' : 'photos.add')}
+      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={submitForm} />}
+    >
+      {photo ? <SavedPhoto photo={photo} /> : <NewPhoto selection={selection} isSubmitted={formState.isSubmitted} />}
+      <DateField control={control} name="date" label={t('common.date')} />
+      <Field label={t('photos.editor.zone')} isOptional>
+        <ChipGroup
+          accessibilityLabel={t('photos.editor.zone')}
+          options={BODY_ZONES}
+          getLabel={(option) => t(`record.bodyZone.${option}`)}
+          value={zone.value}
+          onChange={zone.onChange}
+          onClear={() => zone.onChange(null)}
+        />
+      </Field>
+      {photo && (
+        <Button label={t('photos.deletion.action')} variant="destructive" onPress={() => requestDeletion(photo.id)} />
+      )}
+    </SheetScreen>
+  );
+}
+
+function NewPhoto({ selection, isSubmitted }: { selection: FileSelection; isSubmitted: boolean }) {
+  const { t } = useTranslation();
+  if (!selection.file) {
+    return (
+      <View style={styles.column}>
+        <FileSourcePicker selection={selection} error={isSubmitted ? t('photos.editor.photoRequired') : undefined} />
+        <AppText variant="caption">{t('photos.editor.tip')}</AppText>
+      </View>
+    );
+  }
+  return (
+    <View>
+      <FileImage path={selection.file.path} resizeMode="contain" style={styles.preview} />
+      <View style={styles.removeButton}>
+        <IconButton icon="close" accessibilityLabel={t('photos.editor.removePhoto')} onPress={selection.clearFile} />
+      </View>
+    </View>
+  );
+}
+
+function SavedPhoto({ photo }: { photo: ProgressPhoto }) {
+  const { t } = useTranslation();
+  const isFileMissing = useIsFileMissing(photo.filePath);
+  if (!isFileMissing) {
+    return <StoredImage filePath={photo.filePath} resizeMode="contain" style={styles.preview} />;
+  }
+  return (
+    <View style={styles.column}>
+      <Notice
+        tone="amber"
+        icon="image-off-outline"
+        title={t('documents.missing.title')}
+        message={t('documents.missing.hint')}
+      />
+      <ReplacementFilePicker kind="photo" recordId={photo.id} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: SPACING.small },
+  preview: { height: 220, borderRadius: RADII.button },
+  removeButton: { position: 'absolute', top: SPACING.small, right: SPACING.small },
+});

@@ -1,0 +1,1 @@
+export { PhotoEditor } from './PhotoEditor';
