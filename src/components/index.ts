@@ -48,3 +48,5 @@ export * from './progress/ReportRow';
 export * from './readings/ReadingList';
 export * from './readings/TrendCard';
 export * from './ThemeProvider';
+export * from './therapy/PrescriptionField';
+export * from './therapy/SessionCard';

@@ -1,2 +1,3 @@
 export * from './fieldSchemas';
+export * from './sessionSchema';
 export * from './useSchemaForm';

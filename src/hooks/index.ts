@@ -1,6 +1,7 @@
 export * from './useArchiveExport';
 export * from './useBodyFormatter';
 export * from './useCommit';
+export * from './useDeleteSession';
 export * from './useDiscardGuard';
 export * from './useEntitlement';
 export * from './useFeedback';

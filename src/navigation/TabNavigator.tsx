@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Calendar } from '../screens/Calendar';
 import { Checklist } from '../screens/Checklist';
 import { Dashboard } from '../screens/Dashboard';
+import { DayDetail } from '../screens/DayDetail';
 import { Documents } from '../screens/Documents';
 import { Insights } from '../screens/Insights';
 import { Measurements } from '../screens/Measurements';
@@ -29,6 +30,7 @@ function TabStack({ firstScreen }: { firstScreen: keyof TabScreenParams }) {
       <Stack.Screen name="Checklist" component={Checklist} />
       <Stack.Screen name="Weight" component={Weight} />
       <Stack.Screen name="Measurements" component={Measurements} />
+      <Stack.Screen name="DayDetail" component={DayDetail} />
     </Stack.Navigator>
   );
 }

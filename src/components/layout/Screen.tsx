@@ -1,6 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles, useContentPadding } from '../../hooks';
@@ -40,16 +44,18 @@ export function ScrollScreen({ header, addButton, children }: ScrollScreenProps)
 interface FormScreenProps extends ScreenProps {
   /** The main action. It is pinned to the bottom and rises with the keyboard. */
   footer: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** For screens outside the tabs. The focused field scrolls clear of the keyboard and the footer. */
-export function FormScreen({ header, footer, children }: FormScreenProps) {
+export function FormScreen({ header, footer, scrollViewRef, children }: FormScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + SPACING.large}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,7 +1,7 @@
 import { findById, findLatest, findOnDate, removeRecord, selectOnDate, upsertDatedRecord } from '../datedRecords';
 import type { Diary } from '../diary';
 import { assertWithinLimit } from '../LimitError';
-import { findAutomaticPrescriptionId } from '../prescriptions';
+import { findAutomaticPrescriptionId, type SessionLink } from '../prescriptions';
 import type { TherapyKind, TherapySession } from '../records';
 
 const DEFAULT_DURATIONS_MIN: Record<TherapyKind, number> = { mld: 45, manual: 30, exercise: 30, nutrition: 30 };
@@ -16,7 +16,7 @@ export type DayLogSession = Omit<SessionInput, 'date'>;
 export function createSessionDraft(
   diary: Diary,
   { id, date, kind }: Pick<TherapySession, 'id' | 'date' | 'kind'>,
-  daySessions?: readonly DayLogSession[],
+  daySessions?: readonly SessionLink[],
 ): DayLogSession {
   const latestOfKind = findLatest(diary.therapySessions, (session) => session.kind === kind);
   return {

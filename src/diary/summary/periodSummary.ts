@@ -40,7 +40,7 @@ export interface PeriodSummary {
 }
 
 /** An entry is late when it was created more than one calendar day after its date. */
-export function isLateEntry({ date, createdAt }: DayEntry): boolean {
+export function isLateEntry({ date, createdAt }: Pick<DayEntry, 'date' | 'createdAt'>): boolean {
   return countDaysBetween(date, getTimestampDate(createdAt)) > 1;
 }
 

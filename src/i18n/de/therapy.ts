@@ -1,3 +1,36 @@
 import type { therapy as english } from '../en/therapy';
 
-export const therapy: typeof english = {};
+export const therapy: typeof english = {
+  filter: 'Nach Art filtern',
+  allKinds: 'Alle',
+  thisWeek: 'Diese Woche',
+  lastWeek: 'Letzte Woche',
+  minutes: '{{minutes}} Min.',
+  unit: 'Einheit {{unitNumber}} von {{unitsPrescribed}}',
+  addSession: 'Einheit hinzufügen',
+  empty: {
+    title: 'Noch keine Einheiten',
+    hint: 'Lymphdrainage, manuelle Therapie, Bewegung und Ernährung gehören in deinen Nachweis.',
+    filteredHint: 'Hier erscheinen Einheiten dieser Art: {{kind}}.',
+  },
+  editor: {
+    newTitle: 'Neue Einheit',
+    editTitle: 'Einheit bearbeiten',
+    kind: 'Art der Therapie',
+    duration: 'Dauer',
+    durationUnit: 'Min.',
+    saved: '{{kind}} gespeichert: {{minutes}} Min.',
+  },
+  prescription: {
+    label: 'Verordnung',
+    none: 'Ohne Verordnung',
+    option_one: '{{date}} · {{count}} Einheit',
+    option_other: '{{date}} · {{count}} Einheiten',
+    noneValid: 'Keine deiner Verordnungen gilt an diesem Tag.',
+  },
+  deletion: {
+    title: 'Diese Einheit löschen?',
+    message: '{{kind}} am {{date}} wird aus deinem Nachweis entfernt.',
+    done: 'Einheit gelöscht',
+  },
+};

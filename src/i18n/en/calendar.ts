@@ -1,1 +1,44 @@
-export const calendar = {};
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  chooseMonth: 'Choose a month',
+  changeMonth: '{{month}}. Choose a month',
+  status: { worn: 'compression worn', notWorn: 'compression not worn', notLogged: 'no entry' },
+  hasSession: 'therapy',
+  legend: { worn: 'Worn', notWorn: 'Not worn', session: 'Therapy' },
+  totals: {
+    logged_one: 'day logged',
+    logged_other: 'days logged',
+    worn_one: 'day worn',
+    worn_other: 'days worn',
+    meanPain: 'average pain',
+  },
+  streaks: {
+    current: 'Current streak',
+    longest: 'Longest streaks',
+    since: 'Since {{date}}',
+    hint: 'Days in a row with compression join up into a streak.',
+  },
+  day: {
+    editEntry: 'Edit entry',
+    deleteEntry: 'Delete entry',
+    pain: 'Pain {{pain}} of 10',
+    swelling: { none: 'No swelling', mild: 'Mild swelling', moderate: 'Moderate swelling', severe: 'Severe swelling' },
+    addedLater: 'Added on {{date}}. The report counts this day as added later.',
+    empty: {
+      title: 'No entry for this day',
+      hint: 'It takes about ten seconds to add one.',
+      futureHint: 'You can log this day once it has begun.',
+      action: 'Log this day',
+    },
+    deletion: {
+      title: 'Delete this entry?',
+      message: '{{date}} will no longer count as a documented day.',
+      sessionsStay_one: 'Its therapy session stays in your diary.',
+      sessionsStay_other: 'Its {{count}} therapy sessions stay in your diary.',
+      done: 'Entry deleted',
+    },
+  },
+};

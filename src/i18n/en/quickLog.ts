@@ -1,1 +1,45 @@
-export const quickLog = {};
+export const quickLog = {
+  dateWithWeekday: '{{day}}, {{date}}',
+  changeDate: '{{date}}. Open another day',
+  openAnotherDay: 'Open another day',
+  switchDay: {
+    title: 'Open {{date}}?',
+    message: 'What you entered for {{date}} has not been saved.',
+    confirm: 'Discard and open',
+  },
+  addedLater: 'The report counts this day as added later.',
+  compression: {
+    worn: 'Compression worn',
+    notWorn: 'Compression not worn',
+    hours: 'Hours',
+    hoursValue: '{{hours}} h',
+    class: 'Class',
+    classValue: 'Class {{compressionClass}}',
+    garmentType: 'Garment type',
+    reason: 'Reason',
+  },
+  pain: {
+    title: 'Pain',
+    unset: 'Tap the scale',
+    required: 'Tap the scale to set your pain. 0 means none.',
+    spokenValue: '{{pain}} of 10, {{level}}',
+    level: { none: 'none', mild: 'mild', moderate: 'moderate', severe: 'severe' },
+  },
+  swelling: 'Swelling',
+  painZones: 'Where does it hurt?',
+  hotDay: 'Hot day',
+  period: 'Period',
+  therapy: {
+    add: 'Add session: {{kind}}',
+    remove: 'Remove session {{number}}: {{kind}}',
+    field: '{{field}}, session {{number}}',
+  },
+  notePlaceholder: 'How did your day go?',
+  saved: {
+    message: '{{date}} saved: {{details}}',
+    worn: 'compression {{hours}} h',
+    class: 'class {{compressionClass}}',
+    notWorn: 'no compression',
+    pain: 'pain {{pain}}',
+  },
+};

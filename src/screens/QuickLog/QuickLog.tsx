@@ -1,7 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollScreen, TabHeader } from '../../components';
+import { useState } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { DayLogForm } from './DayLogForm';
 
-export function QuickLog() {
-  const { t } = useTranslation();
-  return <ScrollScreen header={<TabHeader title={t('common.appName')} />} />;
+/** The route's date is only a request: a form keeps its own date until it hands over to the form of another day. */
+export function QuickLog({ route }: ScreenProps<'QuickLog'>) {
+  const [date, setDate] = useState(route.params.date);
+  return <DayLogForm key={date} date={date} requestedDate={route.params.date} onOpenDate={setDate} />;
 }

@@ -1,7 +1,68 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen, TabHeader } from '../../components';
+import { Button, DateField, PrescriptionField, SheetScreen, TextField } from '../../components';
+import { createSessionDraft, findById, saveTherapySession } from '../../diary';
+import { toSessionValues, useSchemaForm } from '../../forms';
+import { useCommitDiary, useDeleteSession, useDiary, useDiscardGuard, useToday } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { createId } from '../../utils/createId';
+import { createEditorSchema } from './editorSchema';
+import { KindField } from './KindField';
+import { useSuggestedValues } from './useSuggestedValues';
 
-export function SessionEditor() {
+export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'>) {
   const { t } = useTranslation();
-  return <ScrollScreen header={<TabHeader title={t('common.appName')} />} />;
+  const diary = useDiary();
+  const today = useToday();
+  const commitDiary = useCommitDiary();
+  const deleteSession = useDeleteSession();
+  const [stored] = useState(() => findById(diary.therapySessions, params?.sessionId ?? null));
+  const [initialValues] = useState(() => {
+    const date = stored?.date ?? params?.date ?? today;
+    const session = stored ?? createSessionDraft(diary, { id: createId(), date, kind: params?.kind ?? 'mld' });
+    return { ...toSessionValues(session), date };
+  });
+
+  const form = useSchemaForm(createEditorSchema(t, today, stored?.date), initialValues);
+  const { control, formState } = form;
+  const [kind, date] = useWatch({ control, name: ['kind', 'date'] });
+  const closeEditor = useDiscardGuard(formState.isDirty);
+  useSuggestedValues(form, stored);
+
+  const handleSave = form.handleSubmit(async (session) => {
+    const kindName = t(`record.therapyKind.${session.kind}`);
+    const message = t('therapy.editor.saved', { kind: kindName, minutes: session.durationMin });
+    if (await commitDiary((current) => saveTherapySession(current, session), message)) {
+      closeEditor();
+    }
+  });
+
+  async function handleDelete() {
+    if (stored && (await deleteSession(stored))) {
+      closeEditor();
+    }
+  }
+
+  return (
+    <SheetScreen
+      title={t(stored ? 'therapy.editor.editTitle' : 'therapy.editor.newTitle')}
+      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+    >
+      <KindField control={control} />
+      <DateField control={control} name="date" label={t('common.date')} />
+      <TextField
+        control={control}
+        name="durationMin"
+        label={t('therapy.editor.duration')}
+        unit={t('therapy.editor.durationUnit')}
+        inputMode="numeric"
+      />
+      {kind === 'mld' && <PrescriptionField control={control} name="prescriptionId" date={date} />}
+      <TextField control={control} name="note" label={t('common.note')} isOptional multiline />
+      {stored && (
+        <Button label={t('common.delete')} variant="destructive" icon="trash-can-outline" onPress={handleDelete} />
+      )}
+    </SheetScreen>
+  );
 }

@@ -1,7 +1,72 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen, TabHeader } from '../../components';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { AddButton, Button, EmptyState, Screen, SessionCard, TabHeader } from '../../components';
+import { THERAPY_KIND_ICONS } from '../../constants/icons';
+import { SPACING } from '../../constants/theme';
+import { getSessionUnits, groupSessionsByWeek } from '../../diary';
+import { useContentPadding, useDiary } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { KindFilter } from './KindFilter';
+import { WeekHeader } from './WeekHeader';
 
-export function Therapy() {
+export function Therapy({ route }: ScreenProps<'Therapy'>) {
   const { t } = useTranslation();
-  return <ScrollScreen header={<TabHeader title={t('common.tabs.therapy')} />} />;
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Therapy'>>();
+  const diary = useDiary();
+  const { therapySessions } = diary;
+  const kind = route.params?.kind;
+
+  const unitsBySessionId = useMemo(() => getSessionUnits(diary), [diary]);
+  const sections = useMemo(() => {
+    const sessions = kind ? therapySessions.filter((session) => session.kind === kind) : therapySessions;
+    return groupSessionsByWeek(sessions).map((week) => ({ key: week.start, week, data: week.sessions }));
+  }, [therapySessions, kind]);
+  const hasSessions = sections.length > 0;
+  const contentPadding = useContentPadding({ hasAddButton: hasSessions });
+
+  const addSession = () => navigation.navigate('SessionEditor', { kind });
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.therapy')} />}>
+      {(therapySessions.length > 0 || kind) && (
+        <KindFilter kind={kind} onChange={(selectedKind) => navigation.setParams({ kind: selectedKind })} />
+      )}
+      <SectionList
+        // Another filter starts at the top.
+        key={kind}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        windowSize={7}
+        contentContainerStyle={contentPadding}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.cell}>
+            <WeekHeader week={section.week} />
+          </View>
+        )}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <SessionCard session={item} unit={unitsBySessionId.get(item.id)} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            {...THERAPY_KIND_ICONS[kind ?? 'mld']}
+            title={t('therapy.empty.title')}
+            hint={
+              kind
+                ? t('therapy.empty.filteredHint', { kind: t(`record.therapyKind.${kind}`) })
+                : t('therapy.empty.hint')
+            }
+          >
+            <Button label={t('therapy.addSession')} icon="plus" onPress={addSession} />
+          </EmptyState>
+        }
+      />
+      {hasSessions && <AddButton accessibilityLabel={t('therapy.addSession')} onPress={addSession} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ cell: { paddingBottom: SPACING.gap } });

@@ -1,0 +1,1 @@
+export { DayDetail } from './DayDetail';
