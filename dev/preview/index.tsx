@@ -1,7 +1,9 @@
 // The preview's entry point. It hands the app a stand-in for everything native.
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { FILES_DIRECTORY } from '../../src/diary';
 import type { Services } from '../../src/services';
+import { resolveFilePath } from '../../src/storage';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { LOCALES } from '../fakes/locales';
 import type { BackingStores } from '../fakes/storage';
@@ -42,6 +44,16 @@ window.preview = {
   setOutcomes: previewOutcomes.set,
   setSettings: previewSettings.set,
   readStoredData: () => readStoredData(stores),
+  async readStoredFiles() {
+    const { fileSystem } = services;
+    const entries = await fileSystem.listDirectory(resolveFilePath(fileSystem, FILES_DIRECTORY));
+    const hashes = await Promise.all(entries.map(async ({ name, path }) => [name, await fileSystem.hashFile(path)]));
+    return Object.fromEntries(hashes);
+  },
+  async damageValue(keyPart) {
+    const keys = (await stores.values.getKeys()).filter((key) => key.includes(keyPart));
+    await Promise.all(keys.map((key) => stores.values.set(key, '[{')));
+  },
   enterForeground: () => document.dispatchEvent(new Event('visibilitychange')),
   async install(state) {
     root.render(null);

@@ -15,6 +15,10 @@ export interface PreviewApi extends Pick<FakeControls, 'calls' | 'getScheduledRe
   enterForeground(): void;
   pressReminder(kind: ReminderKind): void;
   readStoredData(): Promise<StoredData>;
+  /** Resolves with the SHA-256 of each document and photo file, by file name. */
+  readStoredFiles(): Promise<Record<string, string>>;
+  /** Truncates the stored value whose key contains `keyPart`, so that the next launch shows the recovery screen. */
+  damageValue(keyPart: string): Promise<void>;
   setOutcomes: OutcomeStore['set'];
   setSettings(changes: Partial<PreviewSettings>): void;
 }

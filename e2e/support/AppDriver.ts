@@ -88,6 +88,10 @@ export class AppDriver {
     return this.page.evaluate(() => window.preview.readStoredData());
   }
 
+  readStoredFiles() {
+    return this.page.evaluate(() => window.preview.readStoredFiles());
+  }
+
   /** Confirms the open picker with `YYYY-MM-DD`. The picker stays open for a date outside its limits. */
   async pickDate(date: string) {
     const picker = this.page.getByTestId('date-time-picker');
