@@ -14,6 +14,13 @@ import { ProfileEditor } from '../screens/ProfileEditor';
 import { QuickLog } from '../screens/QuickLog';
 import { SessionEditor } from '../screens/SessionEditor';
 import { WeightEditor } from '../screens/WeightEditor';
+import { EarlyWarnings } from '../screens/EarlyWarnings';
+import { BodyMap } from '../screens/BodyMap';
+import { TriggerRadar } from '../screens/TriggerRadar';
+import { Gaps } from '../screens/Gaps';
+import { Prescriptions } from '../screens/Prescriptions';
+import { MonthReview } from '../screens/MonthReview';
+import { PrescriptionEditor } from '../screens/PrescriptionEditor';
 import type { MainScreenParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -33,6 +40,12 @@ export function MainNavigator() {
       <Stack.Screen name="Backup" component={Backup} />
       <Stack.Screen name="Restore" component={Restore} />
       <Stack.Screen name="Report" component={Report} />
+      <Stack.Screen name="EarlyWarnings" component={EarlyWarnings} />
+      <Stack.Screen name="BodyMap" component={BodyMap} />
+      <Stack.Screen name="TriggerRadar" component={TriggerRadar} />
+      <Stack.Screen name="Gaps" component={Gaps} />
+      <Stack.Screen name="Prescriptions" component={Prescriptions} />
+      <Stack.Screen name="MonthReview" component={MonthReview} />
       <Stack.Group screenOptions={options.modal}>
         <Stack.Screen name="Paywall" component={Paywall} />
         <Stack.Screen name="QuickLog" component={QuickLog} />
@@ -43,6 +56,7 @@ export function MainNavigator() {
         <Stack.Screen name="WeightEditor" component={WeightEditor} />
         <Stack.Screen name="MeasurementEditor" component={MeasurementEditor} />
         <Stack.Screen name="SessionEditor" component={SessionEditor} />
+        <Stack.Screen name="PrescriptionEditor" component={PrescriptionEditor} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,3 +1,4 @@
+export * from './monthSummary';
 export * from './breakdowns';
 export * from './intervals';
 export * from './periodSummary';

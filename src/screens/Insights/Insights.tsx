@@ -1,7 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollScreen, TabHeader } from '../../components';
+import { AppText, Button, Disclaimer, ScrollScreen, TabHeader } from '../../components';
+import { useIsPremium } from '../../hooks';
+import { useOpenPremiumScreen } from '../../navigation/useOpenPremiumScreen';
+import { ANALYSES } from './analyses';
+import { FindingCards } from './FindingCards';
+import { LockedCard } from './LockedCard';
 
 export function Insights() {
   const { t } = useTranslation();
-  return <ScrollScreen header={<TabHeader title={t('common.tabs.insights')} />} />;
+  const isPremium = useIsPremium();
+  const openPremiumScreen = useOpenPremiumScreen();
+  const reportButton = (
+    <Button
+      variant="secondary"
+      isCompact
+      icon={isPremium ? 'file-document-outline' : 'lock-outline'}
+      label={t('insights.report')}
+      onPress={() => openPremiumScreen('Report')}
+    />
+  );
+
+  return (
+    <ScrollScreen header={<TabHeader title={t('common.tabs.insights')} action={reportButton} />}>
+      {isPremium ? (
+        <FindingCards />
+      ) : (
+        <>
+          <AppText variant="secondary">{t('insights.lockedIntroduction')}</AppText>
+          {ANALYSES.map((analysis) => (
+            <LockedCard key={analysis} analysis={analysis} />
+          ))}
+        </>
+      )}
+      <Disclaimer />
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,13 @@
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import type { ZoneTrend } from '../../diary';
+import { createLinearScale } from '../../utils/chartScale';
+
+export const TREND_ICONS: Record<ZoneTrend, { icon: IconName; tone: Tone }> = {
+  up: { icon: 'arrow-up', tone: 'red' },
+  down: { icon: 'arrow-down', tone: 'green' },
+  steady: { icon: 'arrow-right', tone: 'grey' },
+};
+
+/** Maps a percentage of logged days to an opacity. A zone that was named once is still visibly shaded. */
+export const getZoneOpacity = createLinearScale([0, 100], [0.18, 1]);

@@ -1,0 +1,3 @@
+export { ComparisonChart } from './ComparisonChart';
+export { EarlyWarnings } from './EarlyWarnings';
+export { useEarlyWarnings } from './useEarlyWarnings';

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  Disclaimer,
+  FindingHeader,
+  ProgressBar,
+  Screen,
+  SectionHeader,
+  StackHeader,
+} from '../../components';
+import { SPACING } from '../../constants/theme';
+import { REQUIRED_DOCUMENTED_DAYS } from '../../diary';
+import { useContentPadding, useDiary } from '../../hooks';
+import { Completeness } from './Completeness';
+import { GapRow } from './GapRow';
+import { useGaps } from './useGaps';
+
+export function Gaps() {
+  const { t } = useTranslation();
+  const contentPadding = useContentPadding();
+  const entryCount = useDiary().dayEntries.length;
+  const { analysis, finding } = useGaps();
+  const { gaps, beforeDiary } = analysis;
+  const newestFirst = useMemo(() => [...(beforeDiary ? [beforeDiary] : []), ...gaps].reverse(), [beforeDiary, gaps]);
+  const progressText = t('insights.gaps.progress', {
+    entryCount: Math.min(entryCount, REQUIRED_DOCUMENTED_DAYS),
+    goal: REQUIRED_DOCUMENTED_DAYS,
+  });
+
+  const summary = (
+    <View style={styles.summary}>
+      <FindingHeader {...finding} />
+      <Card>
+        <AppText variant="bodyStrong">{progressText}</AppText>
+        <ProgressBar fraction={entryCount / REQUIRED_DOCUMENTED_DAYS} />
+      </Card>
+      <Card>
+        {analysis.dayCount === 0 && <AppText variant="secondary">{t('insights.gaps.notStarted')}</AppText>}
+        <Completeness analysis={analysis} ringSize={84} />
+      </Card>
+      {newestFirst.length > 0 && (
+        <View>
+          <SectionHeader title={t('insights.gaps.listTitle')} />
+          <AppText variant="secondary">{t('insights.gaps.listHint')}</AppText>
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('insights.analyses.Gaps.name')} />}>
+      <FlatList
+        data={newestFirst}
+        keyExtractor={({ start }) => start}
+        renderItem={({ item }) => <GapRow gap={item} isBeforeDiary={item === beforeDiary} />}
+        ListHeaderComponent={summary}
+        ListFooterComponent={Disclaimer}
+        contentContainerStyle={[styles.content, contentPadding]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.small },
+  summary: { gap: SPACING.gap, marginBottom: SPACING.tiny },
+});

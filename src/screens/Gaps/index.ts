@@ -1,0 +1,3 @@
+export { Completeness } from './Completeness';
+export { Gaps } from './Gaps';
+export { useGaps } from './useGaps';

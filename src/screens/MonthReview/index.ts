@@ -1,0 +1,3 @@
+export { DayRing } from './DayRing';
+export { MonthReview } from './MonthReview';
+export { useMonthSummary } from './useMonthSummary';

@@ -1,0 +1,79 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, DateField, SheetScreen, TextField } from '../../components';
+import { savePrescription, shiftMonths } from '../../diary';
+import { useSchemaForm } from '../../forms';
+import { useCommitDiary, useDiary, useDiscardGuard, useToday } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { createId } from '../../utils/createId';
+import { DocumentField } from './DocumentField';
+import { LinkSessionsField } from './LinkSessionsField';
+import { createNewValues, createPrescriptionSchema, toFormValues } from './prescriptionForm';
+import { useDeletePrescription } from './useDeletePrescription';
+
+/** With a `documentId`, it edits the document's prescription, or starts one from the document. */
+export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>) {
+  const { prescriptionId, documentId } = route.params ?? {};
+  const { t } = useTranslation();
+  const diary = useDiary();
+  const today = useToday();
+  const commitDiary = useCommitDiary();
+  const requestDeletion = useDeletePrescription();
+
+  const [stored] = useState(() =>
+    diary.prescriptions.find((other) => other.id === prescriptionId || other.documentId === documentId),
+  );
+  const [id] = useState(() => stored?.id ?? createId());
+  const [initialValues] = useState(() =>
+    stored ? toFormValues(stored) : createNewValues(diary, today, documentId ?? null),
+  );
+  const schema = useMemo(() => createPrescriptionSchema(t, today, initialValues.issuedDate), [t, today, initialValues]);
+  const { control, handleSubmit, formState, getValues, trigger } = useSchemaForm(schema, initialValues);
+  const closeEditor = useDiscardGuard(formState.isDirty);
+
+  // The form validates only the changed field, but `validUntil` also depends on `issuedDate`.
+  const issuedDate = useWatch({ control, name: 'issuedDate' });
+  useEffect(() => {
+    if (getValues('validUntil') !== null) {
+      trigger('validUntil');
+    }
+  }, [issuedDate, getValues, trigger]);
+
+  const handleSave = handleSubmit(async ({ linkSessions, ...values }) => {
+    const isSaved = await commitDiary(
+      (current) => savePrescription(current, { id, ...values }, { linkSessions }),
+      t('prescriptions.editor.saved'),
+    );
+    if (isSaved) {
+      closeEditor();
+    }
+  });
+
+  async function handleDelete() {
+    if (await requestDeletion(id)) {
+      closeEditor();
+    }
+  }
+
+  return (
+    <SheetScreen
+      title={t(stored ? 'prescriptions.editor.editTitle' : 'prescriptions.editor.addTitle')}
+      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+    >
+      <TextField control={control} name="unitsPrescribed" label={t('prescriptions.editor.units')} inputMode="numeric" />
+      <DateField control={control} name="issuedDate" label={t('prescriptions.editor.issuedDate')} />
+      <DateField
+        control={control}
+        name="validUntil"
+        label={t('prescriptions.editor.validUntil')}
+        hint={t('prescriptions.editor.validUntilHint')}
+        allowsFuture
+        initialPickerDate={shiftMonths(issuedDate, 3)}
+      />
+      <DocumentField control={control} />
+      <LinkSessionsField control={control} schema={schema} prescriptionId={id} />
+      {stored && <Button variant="destructive" label={t('prescriptions.deletion.action')} onPress={handleDelete} />}
+    </SheetScreen>
+  );
+}

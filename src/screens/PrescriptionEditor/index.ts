@@ -1,0 +1,2 @@
+export { PrescriptionEditor } from './PrescriptionEditor';
+export { useDeletePrescription } from './useDeletePrescription';

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon, ListGroup, ListRow, PrescriptionProgress, SwipeToDelete, Touchable } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { findById, type PrescriptionStatus } from '../../diary';
+import { useDiary, useFormatter, useToday } from '../../hooks';
+import { useDeletePrescription } from '../PrescriptionEditor';
+import { LinkedSessions } from './LinkedSessions';
+
+export function PrescriptionCard({ status, isCurrent }: { status: PrescriptionStatus; isCurrent: boolean }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const today = useToday();
+  const requestDeletion = useDeletePrescription();
+  const { id, documentId, issuedDate, validUntil, unitsPrescribed } = status.prescription;
+  const linkedDocument = findById(useDiary().documents, documentId);
+
+  return (
+    <SwipeToDelete onDelete={() => requestDeletion(id)}>
+      <ListGroup>
+        <Touchable
+          accessibilityHint={t('prescriptions.editor.editTitle')}
+          onPress={() => navigation.navigate('PrescriptionEditor', { prescriptionId: id })}
+          style={styles.summary}
+        >
+          <View style={styles.header}>
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">{t('prescriptions.cardTitle', { count: unitsPrescribed })}</AppText>
+              <AppText variant="secondary">{formatDateRange({ start: issuedDate, end: validUntil }, today)}</AppText>
+            </View>
+            <Icon name="pencil-outline" size={20} color="secondaryText" />
+          </View>
+          <PrescriptionProgress status={status} />
+        </Touchable>
+        {status.sessions.length > 0 && <LinkedSessions sessions={status.sessions} isInitiallyExpanded={isCurrent} />}
+        {linkedDocument && (
+          <ListRow
+            icon="file-document-outline"
+            tone="accent"
+            title={linkedDocument.title}
+            onPress={() => navigation.navigate('DocumentViewer', { documentId: linkedDocument.id })}
+          />
+        )}
+      </ListGroup>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.gap, padding: SPACING.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  texts: { flex: 1 },
+});

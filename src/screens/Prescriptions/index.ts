@@ -1,0 +1,2 @@
+export { Prescriptions } from './Prescriptions';
+export { usePrescriptions } from './usePrescriptions';

@@ -1,0 +1,3 @@
+export { PairedMeans } from './PairedMeans';
+export { TriggerRadar } from './TriggerRadar';
+export { useTriggerRadar } from './useTriggerRadar';
