@@ -1,5 +1,8 @@
 import { createSampleDiary, generateSampleRecords } from '../../dev/sampleDiary';
 import {
+  calculateReadiness,
+  getEarlyWarnings,
+  getPrescriptionStatuses,
   dayEntrySchema,
   documentSchema,
   measurementSchema,
@@ -55,4 +58,19 @@ test('maximum-length notes fill every entry and session', () => {
   const diary = generateSampleRecords({ dayCount: 30, today, hasMaxLengthNotes: true });
   const records = [...diary.dayEntries, ...diary.therapySessions];
   expect(new Set(records.map(({ note }) => note.length))).toEqual(new Set([2000, 500]));
+});
+
+test('the four-month diary has a pain warning', async () => {
+  const { diary } = await createSampleDiary({ size: 'fourMonths', today });
+  expect(getEarlyWarnings(diary, today).warnings.map(({ kind }) => kind)).toEqual(['pain']);
+});
+
+test('the four-month diary has used 9 units of its latest prescription', async () => {
+  const { diary } = await createSampleDiary({ size: 'fourMonths', today });
+  expect(getPrescriptionStatuses(diary, today).at(-1)).toMatchObject({ usedUnits: 9, remainingUnits: 1 });
+});
+
+test('the seven-month diary is ready for a clinic', async () => {
+  const { diary } = await createSampleDiary({ size: 'sevenMonths', today });
+  expect(calculateReadiness(diary, today).percent).toBe(100);
 });

@@ -1,4 +1,14 @@
-import { getLastSixMonthsRange, getWholeDiaryRange, isLateEntry, summarizePeriod } from '../../src/diary';
+import {
+  chooseIntervalMonths,
+  countNotWornReasons,
+  countPainZones,
+  splitIntoMonths,
+  splitIntoWeeks,
+  getLastSixMonthsRange,
+  getWholeDiaryRange,
+  isLateEntry,
+  summarizePeriod,
+} from '../../src/diary';
 import { createDayEntries, createDayEntry, createDiary, createSession, createWeightEntry } from '../support/records';
 
 const march = { start: '2027-03-01', end: '2027-03-31' };
@@ -138,4 +148,56 @@ describe('getLastSixMonthsRange', () => {
     const diary = createDiary({ dayEntries: createDayEntries('2027-07-31', 31) });
     expect(getLastSixMonthsRange(diary, '2027-07-31').start).toBe('2027-07-01');
   });
+});
+
+describe('intervals', () => {
+  const listEnds = (intervals) => intervals.map(({ start, end }) => [start, end]);
+
+  test('weeks end on Sunday', () => {
+    expect(listEnds(splitIntoWeeks({ start: '2027-03-05', end: '2027-03-09' }))).toEqual([
+      ['2027-03-05', '2027-03-07'],
+      ['2027-03-08', '2027-03-09'],
+    ]);
+  });
+
+  test('three-month intervals are calendar quarters', () => {
+    expect(listEnds(splitIntoMonths({ start: '2026-11-15', end: '2027-04-02' }, 3))).toEqual([
+      ['2026-11-15', '2026-12-31'],
+      ['2027-01-01', '2027-03-31'],
+      ['2027-04-01', '2027-04-02'],
+    ]);
+  });
+
+  test.each([
+    ['2026-03-31', 1],
+    ['2026-02-28', 3],
+    ['2021-01-01', 6],
+    ['2017-03-01', 12],
+    ['2005-01-01', 24],
+  ])('a range from %s to March 2027 fits 13 intervals of %i months', (start, expectedMonthCount) => {
+    expect(chooseIntervalMonths({ start, end: '2027-03-01' }, 13)).toBe(expectedMonthCount);
+  });
+});
+
+test('countNotWornReasons counts days without a reason under null', () => {
+  const entries = [
+    createDayEntry('2027-03-01'),
+    createDayEntry('2027-03-02', { compressionWorn: false, notWornReason: 'heat' }),
+    ...createDayEntries('2027-03-04', 2, { compressionWorn: false }),
+  ];
+  expect(countNotWornReasons(entries)).toEqual([
+    { value: null, dayCount: 2 },
+    { value: 'heat', dayCount: 1 },
+  ]);
+});
+
+test('countPainZones lists the most frequent zone first', () => {
+  const entries = [
+    createDayEntry('2027-03-01', { painZones: ['hips', 'knees'] }),
+    createDayEntry('2027-03-02', { painZones: ['knees'] }),
+  ];
+  expect(countPainZones(entries)).toEqual([
+    { value: 'knees', dayCount: 2 },
+    { value: 'hips', dayCount: 1 },
+  ]);
 });

@@ -37,7 +37,7 @@ export async function createCsvFiles(
         label: table.name,
         extension: 'csv',
         mimeType: 'text/csv',
-        content: formatCsv(table, locale.decimalSeparator),
+        content: formatCsv(table, locale),
         encoding: 'utf8',
       }),
     ),

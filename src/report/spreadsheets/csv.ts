@@ -1,3 +1,4 @@
+import type { RegionalFormat } from '../../i18n';
 import type { Cell, ExportTable } from './tables';
 
 /** Without it, Excel reads the file in a legacy code page and garbles umlauts. */
@@ -5,6 +6,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would evaluate as a formula. */
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 const QUOTED_CHARACTERS = /[",;\t\r\n]/;
+/** Excel expects semicolons wherever the decimal mark is a comma, and in these regions although it is a point. */
+const SEMICOLON_REGIONS = ['CH', 'LI'];
 
 function formatText(text: string): string {
   const inertText = FORMULA_PATTERN.test(text) ? `'${text}` : text;
@@ -22,9 +25,9 @@ function formatCell(cell: Cell, decimalMark: string): string {
   return cell?.date ?? '';
 }
 
-/** Excel expects semicolons in the regions whose decimal mark is a comma, and commas elsewhere. */
-export function formatCsv({ headers, rows }: ExportTable, regionalDecimalMark: string): string {
-  const [decimalMark, separator] = regionalDecimalMark === ',' ? [',', ';'] : ['.', ','];
+export function formatCsv({ headers, rows }: ExportTable, { decimalSeparator, region }: RegionalFormat): string {
+  const decimalMark = decimalSeparator === ',' ? ',' : '.';
+  const separator = decimalMark === ',' || SEMICOLON_REGIONS.includes(region) ? ';' : ',';
   const lines = [headers, ...rows].map((row) => row.map((cell) => formatCell(cell, decimalMark)).join(separator));
   return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
 }
