@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { Appearance } from '../../src/diary';
 import type { BlurSurfaceProps, LocaleSettings, Services } from '../../src/services';
 import { createFakeAdBanner } from './adBanner';
 import { createFakeBilling } from './billing';
@@ -35,7 +36,12 @@ export function createFakeServices({
   const media = createFakeMedia(storage.fileSystem, mediaHost ?? createHeadlessMediaHost(pickQueue), outcomes);
   const { reminders, pressReminder, getScheduledReminders } = createFakeReminders(outcomes);
   const { DateTimePicker, getOpenPicker } = createFakeDateTimePicker();
-  const calls = { ...media.calls, haptics: [] as ('selection' | 'success')[], appSettingsOpenCount: 0 };
+  const calls = {
+    ...media.calls,
+    haptics: [] as ('selection' | 'success')[],
+    appearances: [] as Appearance[],
+    appSettingsOpenCount: 0,
+  };
 
   const services: Services = {
     ...storage,
@@ -43,6 +49,7 @@ export function createFakeServices({
     clock: { getNow: () => new Date(now) },
     deviceSettings: {
       getLocale: () => locale,
+      setAppearance: (appearance) => calls.appearances.push(appearance),
       async openAppSettings() {
         calls.appSettingsOpenCount += 1;
       },

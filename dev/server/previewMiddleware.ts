@@ -63,6 +63,11 @@ export function createPreviewMiddleware(projectDirectory: string, metroMiddlewar
   }
 
   return (request, response, next) => {
+    // Metro refuses a POST from any origin but the host that it listens on, which would break printing.
+    if (request.url?.startsWith('/preview') && request.headers.host?.startsWith('localhost:')) {
+      response.writeHead(307, { Location: `http://127.0.0.1:${request.socket.localPort}${request.url}` }).end();
+      return;
+    }
     findResource(request).then((resource) => {
       if (resource) {
         response.setHeader('Content-Type', resource.contentType).end(resource.body);

@@ -1,8 +1,8 @@
-import { useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { DARK_THEME, FONTS, LIGHT_THEME, type Theme } from '../constants/theme';
-import { ThemeContext, useStoredData } from '../hooks';
+import { ThemeContext, useServices, useStoredData } from '../hooks';
 
 function createPaperTheme({ colorScheme, colors, tones }: Theme) {
   const base = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
@@ -22,9 +22,14 @@ function createPaperTheme({ colorScheme, colors, tones }: Theme) {
   };
 }
 
-/** Applies the appearance preference to the app's components, Paper and the status bar. */
+/** Applies the appearance preference to the app's components, Paper and the system's views. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const appearance = useStoredData((data) => data.preferences.appearance);
+  const { deviceSettings } = useServices();
+  useEffect(() => {
+    deviceSettings.setAppearance(appearance);
+  }, [deviceSettings, appearance]);
+
   const systemScheme = useColorScheme();
   const theme = (appearance === 'system' ? systemScheme : appearance) === 'light' ? LIGHT_THEME : DARK_THEME;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);

@@ -41,8 +41,12 @@ export interface Theme {
   tones: Record<Tone, ToneColors>;
 }
 
-function createTone(foreground: string, fill = foreground): ToneColors {
+function createDarkTone(foreground: string, fill = foreground): ToneColors {
   return { foreground, fill, tint: `${fill}21`, cardTint: `${fill}14` };
+}
+
+function createLightTone(foreground: string, fill: string): ToneColors {
+  return { foreground, fill, tint: `${fill}1C`, cardTint: `${fill}0F` };
 }
 
 export const DARK_THEME: Theme = {
@@ -66,14 +70,14 @@ export const DARK_THEME: Theme = {
     tabIndicator: '#FFFFFF24',
   },
   tones: {
-    green: createTone('#22C55E'),
-    amber: createTone('#FFC107'),
-    red: createTone('#FF6B6B'),
-    grey: createTone('#BDBDBD', '#A8A8A8'),
-    accent: createTone('#5AA9FF'),
-    teal: createTone('#2DD4BF'),
-    purple: createTone('#B79CFF'),
-    orange: createTone('#FF9F5A'),
+    green: createDarkTone('#22C55E'),
+    amber: createDarkTone('#FFC107'),
+    red: createDarkTone('#FF6B6B'),
+    grey: createDarkTone('#BDBDBD', '#A8A8A8'),
+    accent: createDarkTone('#5AA9FF'),
+    teal: createDarkTone('#2DD4BF'),
+    purple: createDarkTone('#B79CFF'),
+    orange: createDarkTone('#FF9F5A'),
   },
 };
 
@@ -98,14 +102,14 @@ export const LIGHT_THEME: Theme = {
     tabIndicator: '#15171A14',
   },
   tones: {
-    green: createTone('#137537', '#1FB355'),
-    amber: createTone('#8A6100', '#F0AE00'),
-    red: createTone('#C62828', '#F46A6A'),
-    grey: createTone('#5C6068', '#8B9099'),
-    accent: createTone('#0A62D0', '#4A9BF7'),
-    teal: createTone('#0B6E64', '#14B8A6'),
-    purple: createTone('#6941C6', '#9B7BF2'),
-    orange: createTone('#A84607', '#F5853A'),
+    green: createLightTone('#137537', '#1FB355'),
+    amber: createLightTone('#8A6100', '#F0AE00'),
+    red: createLightTone('#BF2424', '#F46A6A'),
+    grey: createLightTone('#5C6068', '#8B9099'),
+    accent: createLightTone('#0A62D0', '#4A9BF7'),
+    teal: createLightTone('#0B6E64', '#14B8A6'),
+    purple: createLightTone('#6941C6', '#9B7BF2'),
+    orange: createLightTone('#A84607', '#F5853A'),
   },
 };
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Appearance } from '../diary';
 
 export interface Clock {
   getNow(): Date;
@@ -16,6 +17,8 @@ export interface LocaleSettings {
 
 export interface DeviceSettings {
   getLocale(): LocaleSettings;
+  /** Sets the colour scheme of the system's own views in this app, such as the keyboard and the date dialog. */
+  setAppearance(appearance: Appearance): void;
   /** Opens this app's page in system settings. */
   openAppSettings(): Promise<void>;
 }

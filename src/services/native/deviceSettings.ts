@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { getCountry, getLocales, getNumberFormatSettings, uses24HourClock } from 'react-native-localize';
 import type { DeviceSettings } from '../device';
 
@@ -9,5 +9,6 @@ export const deviceSettings: DeviceSettings = {
     decimalSeparator: getNumberFormatSettings().decimalSeparator,
     uses24HourClock: uses24HourClock(),
   }),
+  setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   openAppSettings: () => Linking.openSettings(),
 };
