@@ -175,7 +175,7 @@ describe('commit', () => {
     const entry = createDayEntry('2027-02-02', { note: 'private'.repeat(300) });
     await expect(phone.editDiary(addEntry(entry))).rejects.toHaveProperty(
       'message',
-      'Commit refused: invalid note in semestra/dayEntries/2027-02/2',
+      'Commit refused: invalid note in dayEntries',
     );
   });
 

@@ -12,7 +12,9 @@ import {
   type Reminder,
   type Timestamp,
 } from '../diary';
+import { INITIAL_DATA } from '../storage';
 import { RECORD_SCHEMAS } from '../storage/collections';
+import { diffData } from '../storage/diff';
 import { getRecordedFilePaths } from '../storage/files';
 import { findViolation, TABLE_NAMES } from '../storage/integrity';
 import { hasNewerSchemaVersion, SCHEMA_VERSION } from '../storage/layout';
@@ -74,7 +76,7 @@ function parseItems<T>(schema: z.ZodType<T>, value: unknown, fieldName: string):
 function parseDiary(fields: Record<string, unknown>): Diary {
   const tables = TABLE_NAMES.map((table) => [table, parseItems<unknown>(RECORD_SCHEMAS[table], fields[table], table)]);
   const diary: Diary = { profile: parseField(profileSchema, fields.profile, 'profile'), ...Object.fromEntries(tables) };
-  const violation = findViolation(diary);
+  const violation = findViolation(diffData(null, { ...INITIAL_DATA, diary }));
   if (violation) {
     const { problem, table } = violation;
     throw new BackupError(problem === 'limit' ? 'limitExceeded' : 'invalidData', `${problem} in ${table}`);

@@ -1,8 +1,9 @@
 import { clearTemporaryFiles } from '../utils/temporaryFiles';
+import type { NewFile } from './change';
 import { LoadError, type LoadFailure } from './errors';
 import { listStoredFilePaths } from './files';
 import { readSnapshot, type Snapshot, type StorageServices } from './snapshot';
-import { SnapshotWriter, type NewFile } from './SnapshotWriter';
+import { SnapshotWriter } from './SnapshotWriter';
 import { INITIAL_DATA, type StoredData } from './storedData';
 
 export type StoreState =

@@ -1,63 +1,12 @@
 import { FILES_DIRECTORY } from '../diary';
 import { discardPath } from '../utils/temporaryFiles';
-import { InvalidDataError } from './errors';
+import { serializeChange, type Change, type NewFile } from './change';
 import { getRecordedFilePaths, listStoredFilePaths, resolveFilePath } from './files';
-import { findViolation } from './integrity';
-import {
-  getManifestKey,
-  getRevision,
-  HEAD_KEY,
-  isRevisionKey,
-  MAX_PART_COUNT,
-  SCHEMA_VERSION,
-  type Head,
-  type Manifest,
-} from './layout';
-import { serializePart, splitIntoParts } from './parts';
+import { getManifestKey, getRevision, HEAD_KEY, isRevisionKey, SCHEMA_VERSION, type Head } from './layout';
 import type { Snapshot, StorageServices } from './snapshot';
-import type { StoredData } from './storedData';
-
-export interface NewFile {
-  /** Absolute. The file is copied, and stays where it is. */
-  sourcePath: string;
-  /** The path that the record names. No file may exist there. */
-  filePath: string;
-}
-
-export interface Change {
-  data: StoredData;
-  newFiles: readonly NewFile[];
-  keptFilePaths: readonly string[];
-}
 
 function listKeys({ revision, parts }: Snapshot): string[] {
   return revision === null ? [] : [getManifestKey(revision), ...parts.map(({ key }) => key)];
-}
-
-/** Validates what differs from `previous`, and returns the new snapshot with the entries to write for it. */
-function serializeChange(previous: Snapshot | null, change: Change, revision: number) {
-  const { data } = change;
-  const violation = data.diary && findViolation(data.diary, previous?.data.diary);
-  if (violation) {
-    throw new InvalidDataError(violation.table, violation.problem);
-  }
-  const parts = splitIntoParts(data, previous?.parts ?? [], revision);
-  if (parts.length > MAX_PART_COUNT) {
-    throw new InvalidDataError('manifest', `more than ${MAX_PART_COUNT} parts`);
-  }
-
-  const recordedFilePaths = getRecordedFilePaths(data.diary);
-  const keptFilePaths = change.keptFilePaths.filter((filePath) => !recordedFilePaths.has(filePath));
-  const manifest: Manifest = {
-    parts: parts.map(({ key, records }) => ({ key, recordCount: records.length })),
-    keptFilePaths,
-  };
-  const storedParts = new Set(previous?.parts);
-  const entries = Object.fromEntries([
-    ...parts.filter((part) => !storedParts.has(part)).map((part) => [part.key, serializePart(part)] as const),
-    [getManifestKey(revision), JSON.stringify(manifest)],
-  ]);
-  return { snapshot: { data, revision, parts, keptFilePaths }, entries };
 }
 
 /** Writes snapshots, all or nothing. The caller runs one method at a time. */

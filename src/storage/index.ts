@@ -1,8 +1,8 @@
+export type { NewFile } from './change';
 export type { CollectionName } from './collections';
 export { DiaryStore, type StoreState } from './DiaryStore';
 export type { LoadFailure } from './errors';
 export * from './fileImport';
 export { resolveFilePath } from './files';
 export * from './salvage';
-export type { NewFile } from './SnapshotWriter';
 export * from './storedData';

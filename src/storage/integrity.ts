@@ -1,7 +1,7 @@
 // The rules between records, which no record schema can check. Launch, commit, recovery and restore share them.
 import { MAX_BYTES, MAX_COUNTS } from '../constants/limits';
 import type { Diary, LocalDate } from '../diary';
-import { listFileRecords } from './files';
+import type { Diff, Diffs } from './diff';
 
 export type TableName = Exclude<keyof Diary, 'profile'>;
 export type TableRecord<Name extends TableName> = Diary[Name][number];
@@ -18,6 +18,9 @@ interface TableRules<T> {
   /** Called when `earlierRecords`, the accepted records of the same date, is not empty. */
   checkSameDate?: (record: T, earlierRecords: readonly T[]) => Problem | null;
 }
+
+/** The most records that one date has in a table with `checkSameDate`. A change is checked with this margin. */
+const NEIGHBOUR_COUNT = MAX_COUNTS.sessionsPerDay;
 
 const getDate = (record: { date: LocalDate }) => record.date;
 
@@ -47,7 +50,7 @@ export function isTableName(name: string): name is TableName {
 
 /** Returns a function that takes the table's records in order, and accepts each one or returns its problem. */
 export function createRecordChecker<Name extends TableName>(table: Name) {
-  const { getDate: getRecordDate, maxCount = Infinity, checkSameDate } = TABLE_RULES[table];
+  const { getDate: getRecordDate, checkSameDate } = TABLE_RULES[table];
   const ids = new Set<string>();
   let latestDate = '';
   let sameDateRecords: TableRecord<Name>[] = [];
@@ -56,9 +59,6 @@ export function createRecordChecker<Name extends TableName>(table: Name) {
     const date = getRecordDate(record);
     if (ids.has(record.id)) {
       return 'duplicate';
-    }
-    if (ids.size >= maxCount) {
-      return 'limit';
     }
     if (date < latestDate) {
       return 'order';
@@ -78,47 +78,75 @@ export function createRecordChecker<Name extends TableName>(table: Name) {
   };
 }
 
-/** Returns a function that keeps a reference to one of `targets`, and turns any other into null. */
-export function createReferenceResolver(targets: readonly { id: string }[]) {
-  const ids = new Set(targets.map(({ id }) => id));
-  return (id: string | null) => (id !== null && ids.has(id) ? id : null);
+/** Returns the ids of `records` that `otherRecords` lack. */
+function subtractIds(records: readonly { id: string }[], otherRecords: readonly { id: string }[]): Set<string> {
+  const ids = new Set(records.map(({ id }) => id));
+  otherRecords.forEach(({ id }) => ids.delete(id));
+  return ids;
 }
 
-function findDanglingTable(diary: Diary): TableName | null {
-  const resolveEntry = createReferenceResolver(diary.dayEntries);
-  const resolvePrescription = createReferenceResolver(diary.prescriptions);
-  const resolveDocument = createReferenceResolver(diary.documents);
-  const hasDanglingSession = diary.therapySessions.some(
-    ({ dayEntryId, prescriptionId }) =>
-      resolveEntry(dayEntryId) !== dayEntryId || resolvePrescription(prescriptionId) !== prescriptionId,
-  );
-  if (hasDanglingSession) {
-    return 'therapySessions';
+function findTableProblem<Name extends TableName>(table: Name, diff: Diff<TableRecord<Name>>): Problem | null {
+  const { records, added, removed } = diff;
+  if (records.length > (TABLE_RULES[table].maxCount ?? Infinity)) {
+    return 'limit';
   }
-  return diary.prescriptions.some(({ documentId }) => resolveDocument(documentId) !== documentId)
-    ? 'prescriptions'
-    : null;
+  const startIndex = Math.max(0, diff.startIndex - NEIGHBOUR_COUNT);
+  const endIndex = diff.endIndex + NEIGHBOUR_COUNT;
+  const checkRecord = createRecordChecker(table);
+  for (const record of records.slice(startIndex, endIndex)) {
+    const problem = checkRecord(record);
+    if (problem) {
+      return problem;
+    }
+  }
+  if (startIndex === 0 && endIndex >= records.length) {
+    return null;
+  }
+  const newIds = subtractIds(added, removed);
+  const reusesId = (record: { id: string }) => newIds.has(record.id);
+  const hasDuplicate =
+    newIds.size > 0 && (records.slice(0, startIndex).some(reusesId) || records.slice(endIndex).some(reusesId));
+  return hasDuplicate ? 'duplicate' : null;
 }
 
-function exceedsFileLimits(diary: Diary): boolean {
-  const files = listFileRecords(diary);
+function hasDanglingReference<T>(
+  source: Diff<T>,
+  getReference: (record: T) => string | null,
+  target: Diff<{ id: string }>,
+): boolean {
+  const hasDroppedTarget = subtractIds(target.removed, target.added).size > 0;
+  const unresolvedIds = new Set((hasDroppedTarget ? source.records : source.added).map(getReference));
+  unresolvedIds.delete(null);
+  // A new record usually refers to a recent one.
+  for (let index = target.records.length - 1; index >= 0 && unresolvedIds.size > 0; index--) {
+    unresolvedIds.delete(target.records[index]?.id ?? null);
+  }
+  return unresolvedIds.size > 0;
+}
+
+function exceedsFileLimits(files: readonly { sizeBytes: number }[]): boolean {
   return files.length > MAX_COUNTS.files || files.reduce((sum, file) => sum + file.sizeBytes, 0) > MAX_BYTES.allFiles;
 }
 
-/** Returns the first violation. A table that `diary` shares with `validDiary` is not checked again. */
-export function findViolation(diary: Diary, validDiary: Diary | null = null): Violation | null {
-  for (const table of TABLE_NAMES.filter((name) => diary[name] !== validDiary?.[name])) {
-    const checkRecord = createRecordChecker(table);
-    for (const record of diary[table]) {
-      const problem = checkRecord(record);
-      if (problem) {
-        return { table, problem };
-      }
+/** Returns the first violation. The previous state must be valid, and the added records must satisfy their schemas. */
+export function findViolation(diffs: Diffs): Violation | null {
+  for (const table of TABLE_NAMES) {
+    const problem = findTableProblem(table, diffs[table]);
+    if (problem) {
+      return { table, problem };
     }
   }
-  if (exceedsFileLimits(diary)) {
+  const { dayEntries, therapySessions, prescriptions, documents, progressPhotos } = diffs;
+  if (exceedsFileLimits([...documents.records, ...progressPhotos.records])) {
     return { table: 'documents', problem: 'limit' };
   }
-  const table = findDanglingTable(diary);
-  return table && { table, problem: 'danglingReference' };
+  if (
+    hasDanglingReference(therapySessions, ({ dayEntryId }) => dayEntryId, dayEntries) ||
+    hasDanglingReference(therapySessions, ({ prescriptionId }) => prescriptionId, prescriptions)
+  ) {
+    return { table: 'therapySessions', problem: 'danglingReference' };
+  }
+  return hasDanglingReference(prescriptions, ({ documentId }) => documentId, documents)
+    ? { table: 'prescriptions', problem: 'danglingReference' }
+    : null;
 }

@@ -1,84 +1,72 @@
 // Splits collections into parts, the units that are stored under one key each.
-import { toLocalMonth, type LocalDate } from '../diary';
-import {
-  COLLECTION_NAMES,
-  isMonthlyCollection,
-  RECORD_SCHEMAS,
-  toCollections,
-  type CollectionName,
-  type Collections,
-} from './collections';
-import { InvalidDataError } from './errors';
+import { selectInRange, toLocalMonth, type LocalDate } from '../diary';
+import { COLLECTION_NAMES, isMonthlyCollection, type CollectionName } from './collections';
+import type { Diff, Diffs } from './diff';
 import { getPartKey, type PartAddress } from './layout';
-import type { StoredData } from './storedData';
 
 /** Android cannot read back a value of 2 MB. 1,000 documents with the longest titles take 1.1 MB. */
 const PAGE_SIZE = 1000;
 
-interface Segment {
-  segment: string;
+export interface Part extends PartAddress {
+  key: string;
   records: readonly unknown[];
 }
 
-export interface Part extends PartAddress, Segment {
-  key: string;
+type PartFactory = (segment: string, records: readonly unknown[]) => Part;
+
+/** Splits only the months that `diff` touches. */
+function splitByMonth(diff: Diff<{ date: LocalDate }>, previousParts: readonly Part[], createPart: PartFactory) {
+  const touchedRecords = [...diff.records.slice(diff.startIndex, diff.endIndex), ...diff.removed];
+  const touchedMonths = new Set(touchedRecords.map(({ date }) => toLocalMonth(date)));
+  const touchedParts = [...touchedMonths].flatMap((month) => {
+    const records = selectInRange(diff.records, { start: `${month}-01`, end: `${month}-31` });
+    return records.length > 0 ? [createPart(month, records)] : [];
+  });
+  return previousParts.filter(({ segment }) => !touchedMonths.has(segment)).concat(touchedParts);
 }
 
-function splitByMonth(records: readonly { date: LocalDate }[]): Segment[] {
-  const segments: Segment[] = [];
-  let startIndex = 0;
-  for (let firstRecord = records[0]; firstRecord; firstRecord = records[startIndex]) {
-    const month = toLocalMonth(firstRecord.date);
-    const lastDate = `${month}-31`;
-    let endIndex = startIndex + 1;
-    while (endIndex < records.length && (records[endIndex]?.date ?? '') <= lastDate) {
-      endIndex++;
-    }
-    segments.push({ segment: month, records: records.slice(startIndex, endIndex) });
-    startIndex = endIndex;
-  }
-  return segments;
-}
-
-function splitByPage(records: readonly unknown[]): Segment[] {
-  return Array.from({ length: Math.ceil(records.length / PAGE_SIZE) }, (_, pageIndex) => ({
-    segment: String(pageIndex),
-    records: records.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
-  }));
-}
-
-function splitCollection(collections: Collections, name: CollectionName): Segment[] {
-  return isMonthlyCollection(name) ? splitByMonth(collections[name]) : splitByPage(collections[name]);
+function splitByPage(records: readonly unknown[], createPart: PartFactory): Part[] {
+  return Array.from({ length: Math.ceil(records.length / PAGE_SIZE) }, (_, pageIndex) =>
+    createPart(String(pageIndex), records.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE)),
+  );
 }
 
 function haveSameRecords(first: readonly unknown[], second: readonly unknown[]): boolean {
   return first.length === second.length && first.every((record, index) => record === second[index]);
 }
 
-/** Reuses each of `previousParts` whose records are identical by reference. The other parts get keys of `revision`. */
-export function splitIntoParts(data: StoredData, previousParts: readonly Part[], revision: number): Part[] {
-  const collections = toCollections(data);
-  return COLLECTION_NAMES.flatMap((collection) => {
-    const previousBySegment = new Map(
-      previousParts.filter((part) => part.collection === collection).map((part) => [part.segment, part]),
-    );
-    return splitCollection(collections, collection).map(({ segment, records }) => {
-      const previous = previousBySegment.get(segment);
-      return previous && haveSameRecords(previous.records, records)
-        ? previous
-        : { collection, segment, records, key: getPartKey({ collection, segment }, revision) };
-    });
-  });
+function splitCollection(diffs: Diffs, collection: CollectionName, previousParts: readonly Part[], revision: number) {
+  const { records, startIndex, endIndex, removed } = diffs[collection];
+  if (startIndex === endIndex && removed.length === 0) {
+    return previousParts;
+  }
+  const createPart: PartFactory = (segment, partRecords) => {
+    const previous = previousParts.find((part) => part.segment === segment);
+    return previous && haveSameRecords(previous.records, partRecords)
+      ? previous
+      : { collection, segment, records: partRecords, key: getPartKey({ collection, segment }, revision) };
+  };
+  return isMonthlyCollection(collection)
+    ? splitByMonth(diffs[collection], previousParts, createPart)
+    : splitByPage(records, createPart);
 }
 
-/** Throws `InvalidDataError` when a record fails its schema. */
-export function serializePart({ collection, key, records }: Part): string {
-  const validRecords = records.map((record) => {
-    const result = RECORD_SCHEMAS[collection].safeParse(record);
-    if (!result.success) {
-      throw new InvalidDataError(key, `invalid ${result.error.issues[0]?.path.join('.')}`);
-    }
-    return result.data;
-  });
-  return JSON.stringify(validRecords);
+/**
+ * Reuses each previous part whose records are identical by reference. The other parts get keys of `revision`.
+ * The parts of a collection are in no particular order.
+ */
+export function splitIntoParts(diffs: Diffs, previousParts: readonly Part[], revision: number): Part[] {
+  return COLLECTION_NAMES.flatMap((name) => splitCollection(diffs, name, selectParts(previousParts, name), revision));
+}
+
+function selectParts<T extends PartAddress>(parts: readonly T[], name: CollectionName): T[] {
+  return parts.filter((part) => part.collection === name);
+}
+
+/** Returns the records of the collection `name` in their stored order. */
+export function joinParts(parts: readonly Omit<Part, 'key'>[], name: CollectionName): unknown[] {
+  const getIndex = ({ segment }: PartAddress) => Number(segment.replace('-', ''));
+  return selectParts(parts, name)
+    .sort((first, second) => getIndex(first) - getIndex(second))
+    .flatMap(({ records }) => records);
 }

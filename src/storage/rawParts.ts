@@ -52,7 +52,7 @@ function findLatestManifest(values: RawValues): Manifest | undefined {
 function listLatestPartKeys(values: RawValues, maxRevision: number): string[] {
   const keys = Object.keys(values).filter((key) => isPartKey(key) && getRevision(key) <= maxRevision);
   const latestKeys = new Map(sortByRevision(keys).map((key) => [getPartKey(getPartAddress(key), 0), key]));
-  return [...latestKeys.values()].sort();
+  return [...latestKeys.values()];
 }
 
 /** Every table record starts with `{"id":`, which cannot occur inside a JSON string. */

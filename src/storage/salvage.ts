@@ -11,13 +11,13 @@ import {
 import type { DiaryStore } from './DiaryStore';
 import {
   createRecordChecker,
-  createReferenceResolver,
   isTableName,
   TABLE_NAMES,
   TABLE_RULES,
   type TableName,
   type TableRecord,
 } from './integrity';
+import { joinParts } from './parts';
 import { readRawParts, type RawPart } from './rawParts';
 import type { StoredData } from './storedData';
 
@@ -42,12 +42,22 @@ interface CheckedPart extends RawPart {
   records: unknown[];
 }
 
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 function selectConsistentRecords<Name extends TableName>(table: Name, records: readonly TableRecord<Name>[]) {
   const { getDate } = TABLE_RULES[table];
   const checkRecord = createRecordChecker(table);
   return [...records]
-    .sort((first, second) => Number(getDate(first) > getDate(second)) - Number(getDate(first) < getDate(second)))
+    .sort((first, second) => compareText(getDate(first), getDate(second)))
     .filter((record) => checkRecord(record) === null);
+}
+
+/** Returns a function that keeps a reference to one of `targets`, and turns any other into null. */
+function createReferenceResolver(targets: readonly { id: string }[]) {
+  const ids = new Set(targets.map(({ id }) => id));
+  return (id: string | null) => (id !== null && ids.has(id) ? id : null);
 }
 
 function clearDanglingReferences(collections: Collections): Collections {
@@ -86,7 +96,7 @@ function listLosses(parts: CheckedPart[], collections: Collections): Loss[] {
       losses.push({ collection, month, lostCount });
     }
   }
-  return losses;
+  return losses.sort((first, second) => compareText(first.month ?? '', second.month ?? ''));
 }
 
 /** Records cannot be stored without a profile. Without any record, setup asks for one. */
@@ -107,7 +117,7 @@ export async function salvageData({
     ...part,
     records: part.values.flatMap((value): unknown => RECORD_SCHEMAS[part.collection].safeParse(value).data ?? []),
   }));
-  const readable = createCollections((name) => parts.flatMap((part) => (part.collection === name ? part.records : [])));
+  const readable = createCollections((name) => joinParts(parts, name));
   const consistent = createCollections((name) =>
     isTableName(name) ? selectConsistentRecords(name, readable[name]) : readable[name],
   );

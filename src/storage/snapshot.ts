@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { FileSystem, KeyValueStorage } from '../services';
 import { createCollections, RECORD_SCHEMAS, toStoredData } from './collections';
+import { diffData } from './diff';
 import { LoadError } from './errors';
 import { listStoredFilePaths } from './files';
 import { findViolation, isTableName } from './integrity';
@@ -16,7 +17,7 @@ import {
   type Manifest,
 } from './layout';
 import { parseJson } from './parseJson';
-import type { Part } from './parts';
+import { joinParts, type Part } from './parts';
 import { INITIAL_DATA, type StoredData } from './storedData';
 
 export interface StorageServices {
@@ -88,13 +89,9 @@ export async function readSnapshot(services: StorageServices): Promise<Snapshot>
 
   const manifest = parseStoredValue(manifestSchema, await readValue(keyValueStorage, getManifestKey(head.revision)));
   const parts = await readParts(keyValueStorage, manifest);
-  const data = toStoredData(
-    createCollections((name) => parts.flatMap(({ collection, records }) => (collection === name ? records : []))),
-  );
-  const isDamaged = data.diary
-    ? findViolation(data.diary) !== null
-    : parts.some((part) => isTableName(part.collection));
-  if (isDamaged) {
+  const data = toStoredData(createCollections((name) => joinParts(parts, name)));
+  const lacksProfile = !data.diary && parts.some(({ collection }) => isTableName(collection));
+  if (lacksProfile || findViolation(diffData(null, data))) {
     throw new LoadError('damaged');
   }
   return { data, revision: head.revision, parts, keptFilePaths: manifest.keptFilePaths };
