@@ -80,7 +80,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   compact: { minHeight: SIZES.touchTarget, borderRadius: SIZES.touchTarget / 2 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.action },
-  secondary: { backgroundColor: colors.raised },
+  // Translucent, so that it stands out on a tinted card too.
+  secondary: { backgroundColor: colors.track },
   destructive: { backgroundColor: tones.red.tint },
   text: { minHeight: SIZES.touchTarget },
 }));
