@@ -1,3 +1,74 @@
 import type { report as english } from '../en/report';
 
-export const report: typeof english = {};
+export const report: typeof english = {
+  title: 'Klinikbericht',
+  emptyDiary: {
+    title: 'Noch nichts zu berichten',
+    hint: 'Trag deinen ersten Tag ein, dann hat der Bericht etwas zu zeigen.',
+  },
+  emptyPeriod: {
+    title: 'Nichts in diesem Zeitraum',
+    message: 'Wähle einen Zeitraum, in dem du etwas eingetragen hast.',
+  },
+  contents: {
+    onePage: 'Eine Seite mit Kennzahlen, Kompression Tag für Tag, Monatstabelle und Kurven für Schmerz und BMI.',
+    detailed: 'Die Übersichtsseite, dann alle Tage, Einheiten, Gewichte, Umfänge und Verordnungen.',
+    attachments_one: 'Danach folgt {{count}} Anlage.',
+    attachments_other: 'Danach folgen {{count}} Anlagen.',
+    logged: 'Tage erfasst',
+    worn: 'Tage getragen',
+    sessions: 'Einheiten',
+  },
+  name: {
+    label: 'Dein Name',
+    hint: 'Die Klinik braucht ihn, um den Bericht zuzuordnen. Er wird in deinem Profil gespeichert.',
+    missingTitle: 'Ohne Namen fortfahren?',
+    missingMessage: 'Einen Bericht ohne Namen kann die Klinik nicht zuordnen.',
+    continue: 'Ohne Namen fortfahren',
+    add: 'Namen eintragen',
+  },
+  period: 'Zeitraum',
+  periods: { wholeDiary: 'Gesamt', lastSixMonths: 'Letzte 6 Monate', custom: 'Eigener' },
+  start: 'Von',
+  end: 'Bis',
+  layout: 'Umfang',
+  layouts: { onePage: 'Eine Seite', detailed: 'Ausführlich' },
+  language: 'Sprache des Berichts',
+  privacy: {
+    title: 'Persönliches',
+    notes: 'Mit Notizen',
+    cycle: 'Mit Zyklusdaten',
+    hint: 'Gilt für den ausführlichen Bericht und die Tabellen. Die Übersichtsseite zeigt beides nicht.',
+  },
+  attachments: {
+    title: 'Anlagen',
+    none: 'Arztbriefe und Verordnungen aus deinen Unterlagen kannst du hier anhängen.',
+    size: '{{size}} von {{max}}',
+    showMore: 'Mehr anzeigen',
+    tooLarge: 'Ein Bericht fasst bis zu {{max}} an Anlagen. Wähle eine andere ab, um diese anzuhängen.',
+    problemTitle_one: '{{count}} Anlage ließ sich nicht anhängen',
+    problemTitle_other: '{{count}} Anlagen ließen sich nicht anhängen',
+    problem: {
+      missing: '{{title}}: Die Datei ist nicht auf diesem Handy.',
+      damaged: '{{title}}: Die Datei ist beschädigt.',
+      passwordProtected: '{{title}}: Die Datei verlangt ein Passwort.',
+    },
+    problemHint: 'Der Bericht nennt, was nicht beigefügt ist.',
+    continue: 'Trotzdem fortfahren',
+  },
+  spreadsheets: {
+    title: 'Rohdaten',
+    excel: 'Für Excel exportieren',
+    excelHint: 'Eine Mappe mit fünf Blättern',
+    csv: 'Als CSV exportieren',
+    csvHint: 'Fünf Dateien für jede Tabellen-App',
+  },
+  preview: 'Vorschau',
+  create: 'PDF erstellen und teilen',
+  progress: { pdf: 'Dein Bericht wird erstellt', spreadsheet: 'Deine Daten werden exportiert' },
+  failure: {
+    creation: 'Die Datei ließ sich nicht erstellen. Prüfe den freien Speicher und versuch es noch einmal.',
+    delivery: 'Die Datei ließ sich nicht öffnen oder teilen. Versuch es bitte noch einmal.',
+    noViewer: 'Keine App auf diesem Handy kann ein PDF anzeigen. Teilen kannst du den Bericht trotzdem.',
+  },
+};
