@@ -59,7 +59,7 @@ export function listDateTicks({ start, end }: DateRange, maxIntervalCount: numbe
       style: 'dayMonthShort',
     }));
   }
-  const minStep = spanDays / 30 / maxIntervalCount;
+  const minStep = (toMonthIndex(end) - toMonthIndex(start)) / maxIntervalCount;
   const step = MONTH_STEPS.find((monthCount) => monthCount >= minStep) ?? 12 * Math.ceil(minStep / 12);
   return listMultiples(step, toMonthIndex(start), toMonthIndex(end))
     .map(createMonthTick)
