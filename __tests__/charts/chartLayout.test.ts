@@ -4,8 +4,8 @@ import { getWindowEndingAt, listDates } from '../../src/diary';
 // With the inset of 9 on each side, the points spread from x = 9 to 309 and from y = 109 up to 9.
 const SIZE = { width: 318, height: 118 };
 const points = [
-  { date: '2027-03-01', value: 92 },
-  { date: '2027-03-02', value: 91 },
+  { date: '2027-03-01', value: 94 },
+  { date: '2027-03-02', value: 92 },
   { date: '2027-03-11', value: 90 },
 ];
 
@@ -40,11 +40,11 @@ describe('createChartLayout', () => {
   describe('with ten years of daily values', () => {
     const dailyPoints = listDates(getWindowEndingAt('2027-03-17', 3652)).map((date, index) => ({
       date,
-      value: index === 1234 ? 92 : 90 + (index % 2),
+      value: index === 1234 ? 94 : 90 + (index % 2),
     }));
     const { vertices } = createChartLayout(dailyPoints, SIZE);
 
-    test('draws about one vertex for each point of width', () => {
+    test('draws at most two vertices for each column', () => {
       expect(vertices.length).toBeLessThanOrEqual(304);
     });
 

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createDayEntries, createDayEntry, createDiary, createMeasurement, createWeightEntry } from '../support/records';
+import {
+  createDayEntries,
+  createDayEntry,
+  createDiary,
+  createMeasurement,
+  createWeightEntry,
+} from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
@@ -26,7 +32,9 @@ describe('rows', () => {
   test('one weight is partial and names the date from which the next one counts', async () => {
     await openChecklist({ weightEntries: [createWeightEntry(TODAY, 90)] });
 
-    expect(getButton('Weight over time: in progress. A weight from 15 June onwards completes this step')).toBeOnTheScreen();
+    expect(
+      getButton('Weight over time: in progress. A weight from 15 June onwards completes this step'),
+    ).toBeOnTheScreen();
   });
 
   test('the profile row names the missing field', async () => {

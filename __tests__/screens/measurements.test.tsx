@@ -37,7 +37,11 @@ test('the screen opens on a site that has measurements', async () => {
 });
 
 test('the chart compares measurements of the selected site only', async () => {
-  await openMeasurements([createMeasurement('2027-02-01', 'hips', 124), waistToday, createMeasurement(TODAY, 'hips', 125.5)]);
+  await openMeasurements([
+    createMeasurement('2027-02-01', 'hips', 124),
+    waistToday,
+    createMeasurement(TODAY, 'hips', 125.5),
+  ]);
 
   await pressControl('radio', 'Hips');
 

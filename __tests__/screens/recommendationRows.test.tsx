@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createDayEntries, createDiary, createPrescription, createSession, createWeightEntry } from '../support/records';
+import {
+  createDayEntries,
+  createDiary,
+  createPrescription,
+  createSession,
+  createWeightEntry,
+} from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
@@ -11,7 +17,9 @@ const renderDiary = (tables, { premium = true, lastBackupAt = null } = {}) =>
 
 function createPrescriptionTables(validUntil, usedUnits) {
   const prescription = createPrescription('2027-02-20', validUntil);
-  const therapySessions = Array.from({ length: usedUnits }, () => createSession(TODAY, { prescriptionId: prescription.id }));
+  const therapySessions = Array.from({ length: usedUnits }, () =>
+    createSession(TODAY, { prescriptionId: prescription.id }),
+  );
   return { prescriptions: [prescription], therapySessions };
 }
 
@@ -30,7 +38,11 @@ test.each([
   ['Log yesterday', 'still counts as on time', { dayEntries: createDayEntries('2027-03-15', 3) }],
   ['Back up your diary', 'keeps your record safe', { dayEntries: createDayEntries(TODAY, 31) }],
   ['Every compression day counts', '3 of 6 days so far.', { dayEntries: createDayEntries('2027-03-13', 3) }],
-  ['Add a therapy session', 'One drainage or manual therapy session a week', { dayEntries: createDayEntries(TODAY, 7) }],
+  [
+    'Add a therapy session',
+    'One drainage or manual therapy session a week',
+    { dayEntries: createDayEntries(TODAY, 7) },
+  ],
   ['Add some exercise', 'A walk or a swim counts.', { dayEntries: createDayEntries(TODAY, 7) }],
   ['Add your first weight', 'at least 90 days apart', {}],
   ['Add a current weight', 'completes this step', { weightEntries: [createWeightEntry('2026-12-17', 90)] }],

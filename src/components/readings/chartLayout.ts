@@ -31,6 +31,8 @@ export interface ChartLayout {
 export const PLOT_INSET = 9;
 export const DATE_LABEL_WIDTH = 52;
 const COLUMN_WIDTH = 2;
+const VALUE_INTERVAL_COUNT = 4;
+const MIN_VALUE_SPAN = 4;
 const MAX_DAYS_FOR_DAY_TICKS = 75;
 const MONTH_STEPS = [1, 2, 3, 4, 6];
 
@@ -90,7 +92,11 @@ export function createChartLayout(
 ): ChartLayout {
   const range = { start: (points[0] as ChartPoint).date, end: (points[points.length - 1] as ChartPoint).date };
   const values = points.map(({ value }) => value);
-  const axis = createValueAxis(threshold === undefined ? values : [...values, threshold]);
+  const axis = createValueAxis(
+    threshold === undefined ? values : [...values, threshold],
+    VALUE_INTERVAL_COUNT,
+    MIN_VALUE_SPAN,
+  );
   const dayDomain: [number, number] = [toDayIndex(range.start), toDayIndex(range.end)];
   const xRange: [number, number] = [PLOT_INSET, width - PLOT_INSET];
   const dayIndexToX = createLinearScale(dayDomain, xRange);

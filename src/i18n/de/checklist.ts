@@ -22,7 +22,7 @@ export const checklist: typeof english = {
     title: 'Regelmäßige Therapie',
     value_one: '{{count}} Woche',
     value_other: '{{count}} Wochen',
-    hint: 'Lymphdrainage oder manuelle Therapie in {{target}} verschiedenen Wochen',
+    hint: '{{target}} Wochen mit Lymphdrainage oder manueller Therapie',
   },
   profile: {
     title: 'Vollständiges Profil',

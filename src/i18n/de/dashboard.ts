@@ -4,9 +4,8 @@ export const dashboard: typeof english = {
   settings: 'Einstellungen',
   logToday: 'Heute eintragen',
   empty: { title: 'Noch keine Einträge', hint: 'Dein erster Tag dauert etwa zehn Sekunden.' },
-  dayStatus: { worn: 'Kompression getragen', notWorn: 'Kompression nicht getragen', notLogged: 'kein Eintrag' },
   readiness: {
-    title: 'Dein Nachweis für die Klinik',
+    title: 'Dein Nachweis für\u00A0die\u00A0Klinik',
     starting: 'Im Aufbau',
     advanced: 'Auf gutem Weg',
     complete: 'Vollständig',
@@ -27,8 +26,6 @@ export const dashboard: typeof english = {
     worn: 'Kompression getragen',
     wornHours: 'Kompression {{hours}} Std.',
     notWorn: 'Keine Kompression',
-    pain: 'Schmerz {{pain}} von 10',
-    swelling: { mild: 'Leichte Schwellung', moderate: 'Mittlere Schwellung', severe: 'Starke Schwellung' },
   },
   lights: {
     status: { green: 'Im Plan', amber: 'Fast', red: 'Wenig', grey: 'Am Anfang' },

@@ -22,7 +22,7 @@ export const weight: typeof english = {
   trend: {
     chart: 'Diagramm: {{title}}',
     latest: 'Zuletzt, {{date}}',
-    onlyValue: 'Mit einem zweiten Eintrag siehst du hier die Veränderung.',
+    onlyValue: 'Ab zwei Einträgen siehst du den Verlauf.',
     firstValue: 'Der erste Eintrag in diesem Diagramm',
     period: { label: 'Zeitraum', sixMonths: '6 Monate', year: '1 Jahr', all: 'Alles' },
   },

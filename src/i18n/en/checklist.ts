@@ -20,7 +20,7 @@ export const checklist = {
     title: 'Regular therapy',
     value_one: '{{count}} week',
     value_other: '{{count}} weeks',
-    hint: 'Drainage or manual therapy in {{target}} different weeks',
+    hint: '{{target}} weeks with drainage or manual therapy',
   },
   profile: {
     title: 'Complete profile',

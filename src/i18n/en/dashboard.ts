@@ -2,9 +2,8 @@ export const dashboard = {
   settings: 'Settings',
   logToday: 'Log today',
   empty: { title: 'No entries yet', hint: 'Your first day takes about ten seconds.' },
-  dayStatus: { worn: 'compression worn', notWorn: 'compression not worn', notLogged: 'no entry' },
   readiness: {
-    title: 'Your record for the clinic',
+    title: 'Your record for the\u00A0clinic',
     starting: 'Building up',
     advanced: 'Well under way',
     complete: 'Complete',
@@ -25,8 +24,6 @@ export const dashboard = {
     worn: 'Compression worn',
     wornHours: 'Compression {{hours}} h',
     notWorn: 'No compression',
-    pain: 'Pain {{pain}} of 10',
-    swelling: { mild: 'Mild swelling', moderate: 'Moderate swelling', severe: 'Severe swelling' },
   },
   lights: {
     status: { green: 'On track', amber: 'Almost', red: 'Low', grey: 'Getting started' },

@@ -20,7 +20,7 @@ export const weight = {
   trend: {
     chart: 'Chart: {{title}}',
     latest: 'Latest, {{date}}',
-    onlyValue: 'With a second entry you will see the change here.',
+    onlyValue: 'Add a second entry to see a trend.',
     firstValue: 'The first entry in this chart',
     period: { label: 'Period', sixMonths: '6 months', year: '1 year', all: 'All' },
   },

@@ -38,7 +38,7 @@ function DayButton({ day: { date, status, hasSession }, isToday }: { day: DaySta
 
   return (
     <Touchable
-      aria-label={`${formatDate(date, 'weekdayLong')}: ${t(`dashboard.dayStatus.${status}`)}`}
+      aria-label={`${formatDate(date, 'weekdayLong')}: ${t(`calendar.status.${status}`)}`}
       onPress={() => navigation.navigate(hasRecords ? 'DayDetail' : 'QuickLog', { date })}
       style={[styles.day, isToday && styles.today]}
     >

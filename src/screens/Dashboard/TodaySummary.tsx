@@ -34,8 +34,8 @@ export function TodaySummary({ entry, sessions, onPress }: TodaySummaryProps) {
       </View>
       <View style={styles.pills}>
         <Pill tone={compressionWorn ? 'green' : 'amber'} label={compressionLabel} />
-        <Pill tone="grey" label={t('dashboard.summary.pain', { pain })} />
-        {swelling !== 'none' && <Pill tone="grey" label={t(`dashboard.summary.swelling.${swelling}`)} />}
+        <Pill tone="grey" label={t('calendar.day.pain', { pain })} />
+        {swelling !== 'none' && <Pill tone="grey" label={t(`calendar.day.swelling.${swelling}`)} />}
         {sessions.map(({ id, kind, durationMin }) => (
           <Pill
             key={id}

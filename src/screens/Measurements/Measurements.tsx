@@ -53,7 +53,7 @@ export function Measurements() {
         }
         emptyState={
           <EmptyState
-            icon="tape-measure"
+            icon="ruler"
             tone="teal"
             title={t(`${emptyStateKey}.title`, { site: siteName })}
             hint={t(`${emptyStateKey}.hint`)}

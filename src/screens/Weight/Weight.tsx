@@ -30,7 +30,7 @@ export function Weight() {
 
   const measurementsButton = (
     <IconButton
-      icon="tape-measure"
+      icon="ruler"
       accessibilityLabel={t('weight.measurements.title')}
       onPress={() => navigation.navigate('Measurements')}
     />
