@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Icon } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks';
-import { getZoneOpacity, TREND_ICONS } from './zoneAppearance';
+import { getZoneOpacity, TREND_ICONS, ZONE_TONE } from './zoneAppearance';
 
 const SWATCH_PERCENTS = [0, 25, 50, 75, 100];
 
@@ -37,5 +37,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
   legend: { alignItems: 'center', gap: SPACING.tiny },
   trends: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.gutter },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-  swatch: { width: 14, height: 8, borderRadius: 3, backgroundColor: tones.orange.fill },
+  swatch: { width: 14, height: 8, borderRadius: 3, backgroundColor: tones[ZONE_TONE].fill },
 }));

@@ -3,7 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import type { BodyZone, ZoneFrequency } from '../../diary';
 import { useTheme } from '../../hooks';
 import { BODY_PATH, HEAD_PATH, SIDE_SHAPES, type BodySide, type ZoneShape } from './figureGeometry';
-import { getZoneOpacity, TREND_ICONS } from './zoneAppearance';
+import { getZoneOpacity, TREND_ICONS, ZONE_TONE } from './zoneAppearance';
 
 const ARROW_PATHS = { up: 'M0 4V-4M-3.5-.5L0-4L3.5-.5', down: 'M0-4V4M-3.5 .5L0 4L3.5 .5' };
 
@@ -16,7 +16,7 @@ interface FigureDrawingProps {
 /** SVG elements in the coordinates of figureGeometry.ts. */
 export function FigureDrawing({ side, zones, selectedZone }: FigureDrawingProps) {
   const { colors, tones } = useTheme();
-  const { hairPath, topPath, zones: shapes } = SIDE_SHAPES[side];
+  const { hairPath, contourPath, zones: shapes } = SIDE_SHAPES[side];
   const shadedShapes = shapes.map((shape) => ({ ...shape, ...zones.find(({ zone }) => zone === shape.zone) }));
 
   return (
@@ -31,7 +31,7 @@ export function FigureDrawing({ side, zones, selectedZone }: FigureDrawingProps)
         </G>
         <Path d={hairPath} />
         <Mirrored>
-          <Path d={topPath} />
+          <Path d={contourPath} fill="none" stroke={colors.disabledText} strokeLinecap="round" />
         </Mirrored>
       </G>
       <Mirrored>
@@ -39,7 +39,7 @@ export function FigureDrawing({ side, zones, selectedZone }: FigureDrawingProps)
           <Path
             key={zone}
             d={path}
-            fill={percent === 0 ? colors.border : tones.orange.fill}
+            fill={percent === 0 ? colors.border : tones[ZONE_TONE].fill}
             fillOpacity={percent === 0 ? 1 : getZoneOpacity(percent)}
             stroke={zone === selectedZone ? colors.text : 'none'}
             strokeWidth={1.5}

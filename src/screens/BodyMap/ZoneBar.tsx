@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ProgressBar } from '../../components';
 import { SPACING } from '../../constants/theme';
 import type { ZoneFrequency } from '../../diary';
-import { TREND_ICONS } from './zoneAppearance';
+import { TREND_ICONS, ZONE_TONE } from './zoneAppearance';
 
 /** One row of the ranking. */
 export function ZoneBar({ frequency: { zone, dayCount, percent, trend } }: { frequency: ZoneFrequency }) {
@@ -15,7 +15,7 @@ export function ZoneBar({ frequency: { zone, dayCount, percent, trend } }: { fre
           <AppText variant="label">{t(`record.bodyZone.${zone}`)}</AppText>
           <AppText variant="secondary">{t('common.days', { count: dayCount })}</AppText>
         </View>
-        <ProgressBar fraction={percent / 100} tone="orange" />
+        <ProgressBar fraction={percent / 100} tone={ZONE_TONE} />
       </View>
       {trend && <Icon name={TREND_ICONS[trend].icon} size={20} color={TREND_ICONS[trend].tone} />}
     </View>

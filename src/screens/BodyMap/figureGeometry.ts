@@ -16,7 +16,8 @@ export interface ZoneShape {
 
 interface SideShapes {
   hairPath: string;
-  topPath: string;
+  /** Collarbones or back lines, which tell the two sides apart. */
+  contourPath: string;
   zones: ZoneShape[];
 }
 
@@ -66,7 +67,7 @@ export const SIDE_SHAPES: Record<BodySide, SideShapes> = {
     hairPath:
       'M0 6C12 6 18 14 18 26C18 33 20 40 19 45C17 49 12 51 7.6 50.6L7 44.5C11 41 13.5 33 13 25C7 24 1 21-3 16' +
       'C-6 21-10 24-13 26C-13.5 33-11 41-7 44.5L-7.6 50.6C-12 51-17 49-19 45C-20 40-18 33-18 26C-18 14-12 6 0 6Z',
-    topPath: 'M-1 79C9 79 14 72 14 56L20.5 57.9C20.5 72 21 82 26 91C26.5 98 24.5 104 23.2 110C15 112 7 112.5-1 112.5Z',
+    contourPath: 'M4 65C9 62.5 15 62.5 21 63.5',
     zones: [
       ...LIMB_ZONES,
       {
@@ -88,7 +89,7 @@ export const SIDE_SHAPES: Record<BodySide, SideShapes> = {
   back: {
     hairPath:
       'M0 6C12 6 18 14 18 26C18 33 20 40 19 45C16 50 7 51 0 51C-7 51-16 50-19 45C-20 40-18 33-18 26C-18 14-12 6 0 6Z',
-    topPath: 'M-1 68C8 68 13 65 14 56L20.5 57.9C17 72 18 85 26 93C25.8 99 24.5 104 23.2 110C15 111 7 111-1 111Z',
+    contourPath: 'M0 62V120M19 73C18 82 15 87 9 90',
     zones: [
       ...LIMB_ZONES,
       {

@@ -6,8 +6,10 @@ import {
   Card,
   Disclaimer,
   FindingHeader,
+  MissingEntries,
   ProgressBar,
   Screen,
+  ScrollScreen,
   SectionHeader,
   StackHeader,
 } from '../../components';
@@ -29,6 +31,16 @@ export function Gaps() {
     entryCount: Math.min(entryCount, REQUIRED_DOCUMENTED_DAYS),
     goal: REQUIRED_DOCUMENTED_DAYS,
   });
+  const header = <StackHeader title={t('insights.analyses.Gaps.name')} />;
+
+  if (entryCount === 0 && analysis.dayCount === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <MissingEntries icon="flag-checkered" finding={finding} />
+        <Disclaimer />
+      </ScrollScreen>
+    );
+  }
 
   const summary = (
     <View style={styles.summary}>
@@ -51,7 +63,7 @@ export function Gaps() {
   );
 
   return (
-    <Screen header={<StackHeader title={t('insights.analyses.Gaps.name')} />}>
+    <Screen header={header}>
       <FlatList
         data={newestFirst}
         keyExtractor={({ start }) => start}

@@ -24,8 +24,9 @@ export function useGaps() {
     }
     const remainingText = t('insights.gaps.remaining', { count: remainingEntryCount });
     const rateText = t('insights.gaps.rate', { entryCount: recentEntryCount, count: windowDayCount });
+    const unbreakableDate = formatRecentDate(date, today).replace(/ /g, '\u00A0');
     return {
-      title: t('insights.gaps.forecast', { goal, date: formatRecentDate(date, today) }),
+      title: t('insights.gaps.forecast', { goal, date: unbreakableDate }),
       detail: `${remainingText} ${rateText}`,
     };
   }

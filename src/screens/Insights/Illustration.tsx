@@ -15,9 +15,9 @@ const FIRST_RISING_INDEX = 9;
 const GAP_INDEXES = [4, 14, 15, 28];
 const SHADED_ZONES = [
   { zone: 'thighs', percent: 90, trend: null },
-  { zone: 'hips', percent: 45, trend: null },
-  { zone: 'buttocks', percent: 25, trend: null },
-  { zone: 'upperArms', percent: 50, trend: null },
+  { zone: 'lowerLegs', percent: 65, trend: null },
+  { zone: 'upperArms', percent: 45, trend: null },
+  { zone: 'hips', percent: 25, trend: null },
 ] as const;
 const DAY_STATUSES = Array.from({ length: 30 }, (_, index): DayStatus => (index % 11 === 8 ? 'notWorn' : 'worn'));
 
@@ -36,11 +36,21 @@ function RisingBars() {
 }
 
 function Figures() {
-  return (['front', 'back'] as const).map((side, index) => (
-    <G key={side} transform={`translate(${index * 90 - 45} 6) scale(0.52)`}>
-      <FigureDrawing side={side} zones={SHADED_ZONES} />
-    </G>
-  ));
+  return (
+    <>
+      {(['front', 'back'] as const).map((side, index) => (
+        <G key={side} transform={`translate(${index * 50 - 90} 7) scale(0.315)`}>
+          <FigureDrawing side={side} zones={SHADED_ZONES} />
+        </G>
+      ))}
+      {SHADED_ZONES.map(({ zone, percent }, index) => (
+        <G key={zone} transform={`translate(4 ${index * 19 + 27})`}>
+          <Rect width={100} height={8} rx={4} opacity={FAINT_OPACITY} />
+          <Rect width={percent} height={8} rx={4} />
+        </G>
+      ))}
+    </>
+  );
 }
 
 function Radar() {

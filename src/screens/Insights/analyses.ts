@@ -7,8 +7,8 @@ export type Analysis = Exclude<keyof PremiumScreenParams, 'Report'>;
 
 export const ANALYSIS_ICONS: Record<Analysis, { icon: IconName; tone: Tone }> = {
   EarlyWarnings: { icon: 'pulse', tone: 'amber' },
-  BodyMap: { icon: 'human', tone: 'orange' },
-  TriggerRadar: { icon: 'radar', tone: 'purple' },
+  BodyMap: { icon: 'human', tone: 'purple' },
+  TriggerRadar: { icon: 'radar', tone: 'orange' },
   Gaps: { icon: 'flag-checkered', tone: 'teal' },
   Prescriptions: { icon: 'clipboard-text-outline', tone: 'accent' },
   Photos: { icon: 'compare', tone: 'purple' },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText, BrandMark, IconCircle, type AppTextProps } from '../../components';
 import { THERAPY_KIND_ICONS } from '../../constants/icons';
+import { RANGES } from '../../constants/limits';
 import { RADII, SPACING } from '../../constants/theme';
 import { THERAPY_KINDS, type DayStatus, type MonthSummary } from '../../diary';
 import { createThemedStyles, useFormatter, useTheme } from '../../hooks';
@@ -27,11 +28,10 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormatter();
   const { range, days, dayCount, wornDayCount, loggedDayCount, meanHours, meanPain, sessionTotals } = summary;
-  const formatMean = (mean: number | null) => (mean === null ? NO_VALUE : formatDecimal(mean, 1));
   const figures = [
     { value: loggedDayCount, label: t('insights.review.loggedDays', { count: loggedDayCount }) },
-    { value: formatMean(meanHours), label: t('insights.review.meanHours') },
-    { value: formatMean(meanPain), label: t('insights.review.meanPain') },
+    { value: meanHours === null ? NO_VALUE : formatDecimal(meanHours, 1), label: t('insights.review.meanHours') },
+    { value: meanPain === null ? NO_VALUE : `${formatDecimal(meanPain, 1)}/${RANGES.pain.max}`, label: t('insights.review.meanPain') },
   ];
 
   return (
@@ -76,7 +76,7 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
       </View>
 
       <View style={styles.sessions}>
-        {THERAPY_KINDS.map((kind) => (
+        {THERAPY_KINDS.filter((kind) => sessionTotals[kind].count > 0).map((kind) => (
           <View key={kind} accessible style={styles.session}>
             <IconCircle {...THERAPY_KIND_ICONS[kind]} size={28} />
             <FixedText variant="label">{`${sessionTotals[kind].count}× ${t(`record.therapyKindShort.${kind}`)}`}</FixedText>
@@ -108,6 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   figure: { flex: 1, alignItems: 'center' },
-  sessions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.small },
-  session: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  sessions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.small },
+  session: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.small },
 }));

@@ -1,17 +1,21 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../components';
-import { getPrescriptionStatuses, type PrescriptionStatus } from '../../diary';
+import { findAutomaticPrescriptionId, getPrescriptionStatuses, type PrescriptionStatus } from '../../diary';
 import { useDiary, useFormatter, useToday } from '../../hooks';
 
-/** `statuses` is newest first. `current` is the prescription that `finding` describes. */
+/** `statuses` is newest first. `finding` describes `current`: a prescription with a warning, else the one in use. */
 export function usePrescriptions() {
   const { t } = useTranslation();
   const { formatRecentDate } = useFormatter();
   const diary = useDiary();
   const today = useToday();
   const statuses = useMemo(() => getPrescriptionStatuses(diary, today).reverse(), [diary, today]);
-  const current = statuses.find(({ isFollowUpDue, isExpiring }) => isFollowUpDue || isExpiring) ?? statuses[0];
+  const activeId = useMemo(() => findAutomaticPrescriptionId(diary, today), [diary, today]);
+  const current =
+    statuses.find(({ isFollowUpDue, isExpiring }) => isFollowUpDue || isExpiring) ??
+    statuses.find(({ prescription }) => prescription.id === activeId) ??
+    statuses[0];
 
   function describeStatus(status: PrescriptionStatus): Finding {
     const { prescription, usedUnits, remainingUnits, isExpired, isExpiring, isFollowUpDue } = status;

@@ -12,7 +12,7 @@ export const RADAR_AXIS_COUNT = 3;
 
 const RADIUS = 100;
 const LABEL_SIZE = 12;
-const GROUP_NAMES = ['withoutFactor', 'withFactor'] as const;
+const GROUP_NAMES = ['withFactor', 'withoutFactor'] as const;
 
 /** Axis 0 points up, and the others follow clockwise. */
 function getPoint(axisIndex: number, distance: number) {
@@ -30,6 +30,7 @@ export function RadarChart({ comparisons }: { comparisons: TriggerComparison[] }
 
   return (
     <View aria-hidden style={styles.chart}>
+      <AppText variant="bodyStrong">{t('insights.triggers.chartTitle')}</AppText>
       <Svg width="100%" height={250} viewBox="-160 -126 320 232">
         {ticks.slice(1).map((tick) => (
           <Circle key={tick} r={toDistance(tick)} fill="none" stroke={colors.track} />
