@@ -6,7 +6,10 @@ async function openAnalysis(page, name) {
   await page.getByRole('button', { name: `${name}:` }).click();
 }
 
-test('acceptance check 11: 9 linked sessions of 10 units make the follow-up prescription due', async ({ page, app }) => {
+test('acceptance check 11: 9 linked sessions of 10 units make the follow-up prescription due', async ({
+  page,
+  app,
+}) => {
   const therapySessions = createDayEntries('2027-03-16', 9).map(({ date }) => createSession(date));
   await app.open({ diary: createDiary({ therapySessions }), premium: true });
   await openAnalysis(page, 'Prescriptions');
@@ -38,13 +41,15 @@ for (const { width, fontScale } of [
   { width: 430, fontScale: 1 },
   { width: 320, fontScale: 2 },
 ]) {
-  test(`the review image is 1080 × 1620 pixels at width ${width} and font scale ${fontScale}`, async ({ page, app }) => {
+  test(`the review image is 1080 × 1620 pixels at width ${width} and font scale ${fontScale}`, async ({
+    page,
+    app,
+  }) => {
     await page.setViewportSize({ width, height: 844 });
     await app.open({ sample: 'fourMonths', premium: true, fontScale });
     await openAnalysis(page, '30-day review');
 
     const { buffer } = await app.receiveFile(page.getByRole('button', { name: 'Share as image' }));
-    require('fs').writeFileSync(`/tmp/ins/review${width}.png`, buffer); // TMP
 
     // A PNG stores its width and height from byte 16.
     expect([buffer.readUInt32BE(16), buffer.readUInt32BE(20)]).toEqual([1080, 1620]);

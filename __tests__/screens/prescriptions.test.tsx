@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openAnalysis } from '../support/insights';
 import { enterText, pressControl } from '../support/interactions';
-import { createDocument, createPrescription, createSession } from '../support/records';
+import { createDiary, createDocument, createPrescription, createSession } from '../support/records';
+import { renderApp } from '../support/renderApp';
 
 const prescription = createPrescription('2027-02-01', '2027-04-30');
 const linkedSession = createSession('2027-02-09', { prescriptionId: prescription.id });
@@ -59,6 +60,19 @@ describe('the tracker', () => {
   });
 });
 
+describe('tracking a document', () => {
+  const document = createDocument('2027-03-01', { title: 'March slip', category: 'prescription' });
+
+  it('prefills the document and its date', async () => {
+    await renderApp({ diary: createDiary({ documents: [document] }), premium: true });
+    await pressControl('Documents', 'tab');
+    await pressControl('Options for March slip');
+    await pressControl('Track prescription');
+    expect(screen.getByRole('button', { name: 'Issued on: 1 March 2027' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'March slip · 1 March' })).toBeChecked();
+  });
+});
+
 describe('adding a prescription', () => {
   it('stores the entered values', async () => {
     const app = await enterNewPrescription();
@@ -100,7 +114,10 @@ describe('adding a prescription', () => {
 
   it('does not offer the document of another prescription', async () => {
     const document = createDocument('2027-02-01', { category: 'prescription' });
-    await enterNewPrescription({ documents: [document], prescriptions: [{ ...prescription, documentId: document.id }] });
+    await enterNewPrescription({
+      documents: [document],
+      prescriptions: [{ ...prescription, documentId: document.id }],
+    });
     expect(screen.queryByRole('radio')).toBeNull();
   });
 

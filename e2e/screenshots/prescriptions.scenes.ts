@@ -36,7 +36,10 @@ export const scenes: Scene[] = [
     async steps(context) {
       const { page, t } = context;
       await openTracker(context);
-      await page.getByRole('button', { name: t('prescriptions.cardTitle', { count: 10 }) }).first().click();
+      await page
+        .getByRole('button', { name: t('prescriptions.cardTitle', { count: 10 }) })
+        .first()
+        .click();
       await page.getByRole('dialog', { name: t('prescriptions.editor.editTitle') }).waitFor();
     },
   },

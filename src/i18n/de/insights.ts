@@ -99,7 +99,7 @@ export const insights: typeof english = {
     and: 'und',
     difference: 'Schmerz {{difference}}',
     chartTitle: 'Schmerz im Durchschnitt',
- legend: { withFactor: 'Mit dem Faktor', withoutFactor: 'Ohne ihn' },
+    legend: { withFactor: 'Mit dem Faktor', withoutFactor: 'Ohne ihn' },
     method:
       'Verglichen wird dein durchschnittlicher Schmerz, von 0 bis 10, im ganzen Tagebuch. Jeder Faktor braucht {{min}} Tage mit und {{min}} Tage ohne ihn.',
     cycleHint: 'Wenn du in den Einstellungen deinen Zyklus erfasst, kommt ein dritter Vergleich dazu.',

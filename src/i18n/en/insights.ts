@@ -93,7 +93,7 @@ export const insights = {
     and: 'and',
     difference: 'Pain {{difference}}',
     chartTitle: 'Average pain',
- legend: { withFactor: 'With the factor', withoutFactor: 'Without it' },
+    legend: { withFactor: 'With the factor', withoutFactor: 'Without it' },
     method:
       'Compares your average pain, from 0 to 10, across the whole diary. Each factor needs {{min}} days with it and {{min}} without.',
     cycleHint: 'Switch on cycle tracking in Settings to add a third comparison.',
@@ -136,7 +136,7 @@ export const insights = {
     remaining_one: '1 day to go.',
     remaining_other: '{{count}} days to go.',
     rate_one: 'Based on your first entry.',
-    rate_other: 'You logged {{entryCount}} of the last {{count}} days.',
+    rate_other: 'You logged {{entryCount}} of the last {{count}}.',
     complete: 'You have reached {{goal}} days',
     completeDetail: 'Keep logging, so that your record is up to date at your appointment.',
     needed: 'Log 1 day to see your forecast',
@@ -161,7 +161,7 @@ export const insights = {
     detail: 'Pick two of your {{photoCount}} photos and blend them.',
   },
   review: {
-    finding: 'You wore compression on {{wornDayCount}} of {{dayCount}} days',
+    finding: 'You wore compression on {{wornDayCount}}\u00A0of\u00A0{{dayCount}}\u00A0days',
     detail: 'Your month as a picture, ready to share.',
     needed: 'Log 1 day to start your review',
     neededDetail: 'It sums up your last 30 days in one picture.',

@@ -28,12 +28,14 @@ export function AnalysisCard({ analysis, finding, isWarning, children }: Analysi
       <View style={styles.texts}>
         <View style={styles.overline}>
           <Icon name={icon} size={18} color={isWarning ? 'amber' : tone} />
-          <AppText variant="label" color="secondaryText" style={styles.name}>
+          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.5} style={styles.name}>
             {name}
           </AppText>
           <Icon name="chevron-right" size={20} color="secondaryText" />
         </View>
-        <AppText variant="section">{finding.title}</AppText>
+        <AppText variant="section" maxFontSizeMultiplier={1.7}>
+          {finding.title}
+        </AppText>
         <AppText variant="secondary">{finding.detail}</AppText>
       </View>
       {children}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { AppText, PrescriptionProgress } from '../../components';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks';
 import { BodyFigures, useBodyMap, ZoneBar } from '../BodyMap';
 import { ComparisonChart, useEarlyWarnings } from '../EarlyWarnings';
 import { Completeness, useGaps } from '../Gaps';
@@ -80,11 +81,12 @@ function PrescriptionsCard() {
 
 function MonthReviewCard() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { summary, hasEntries, finding } = useMonthSummary();
   return (
     <AnalysisCard analysis="MonthReview" finding={finding}>
       {hasEntries && (
-        <View style={styles.row}>
+        <View style={[styles.review, !isLargeText && styles.row]}>
           <Svg width={RING_SIZE} height={RING_SIZE} viewBox="-50 -50 100 100">
             <DayRing statuses={summary.days.map(({ status }) => status)} />
           </Svg>
@@ -99,6 +101,7 @@ function MonthReviewCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter },
-  texts: { flex: 1, gap: 2 },
+  review: { gap: SPACING.gutter },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1, gap: 2 },
 });

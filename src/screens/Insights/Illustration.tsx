@@ -25,7 +25,7 @@ function RisingBars() {
   return BAR_HEIGHTS.map((height, index) => (
     <Rect
       key={index}
-      x={index * 17 - 120}
+      x={index * 15.5 - 106}
       y={HEIGHT - height}
       width={10}
       height={height}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Disclaimer, ScrollScreen, TabHeader } from '../../components';
-import { useIsPremium } from '../../hooks';
+import { AppText, Button, Disclaimer, IconButton, ScrollScreen, TabHeader } from '../../components';
+import { useIsLargeText, useIsPremium } from '../../hooks';
 import { useOpenPremiumScreen } from '../../navigation/useOpenPremiumScreen';
 import { ANALYSES } from './analyses';
 import { FindingCards } from './FindingCards';
@@ -10,13 +10,17 @@ export function Insights() {
   const { t } = useTranslation();
   const isPremium = useIsPremium();
   const openPremiumScreen = useOpenPremiumScreen();
-  const reportButton = (
+  const isLargeText = useIsLargeText();
+  const openReport = () => openPremiumScreen('Report');
+  const reportButton = isLargeText ? (
+    <IconButton icon="file-document-outline" accessibilityLabel={t('insights.report')} onPress={openReport} />
+  ) : (
     <Button
       variant="secondary"
       isCompact
       icon={isPremium ? 'file-document-outline' : 'lock-outline'}
       label={t('insights.report')}
-      onPress={() => openPremiumScreen('Report')}
+      onPress={openReport}
     />
   );
 

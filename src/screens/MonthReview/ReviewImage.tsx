@@ -31,7 +31,10 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
   const figures = [
     { value: loggedDayCount, label: t('insights.review.loggedDays', { count: loggedDayCount }) },
     { value: meanHours === null ? NO_VALUE : formatDecimal(meanHours, 1), label: t('insights.review.meanHours') },
-    { value: meanPain === null ? NO_VALUE : `${formatDecimal(meanPain, 1)}/${RANGES.pain.max}`, label: t('insights.review.meanPain') },
+    {
+      value: meanPain === null ? NO_VALUE : `${formatDecimal(meanPain, 1)}/${RANGES.pain.max}`,
+      label: t('insights.review.meanPain'),
+    },
   ];
 
   return (

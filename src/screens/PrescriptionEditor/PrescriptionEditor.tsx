@@ -73,7 +73,14 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
       />
       <DocumentField control={control} />
       <LinkSessionsField control={control} schema={schema} prescriptionId={id} />
-      {stored && <Button variant="destructive" icon="trash-can-outline" label={t('prescriptions.deletion.action')} onPress={handleDelete} />}
+      {stored && (
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t('prescriptions.deletion.action')}
+          onPress={handleDelete}
+        />
+      )}
     </SheetScreen>
   );
 }

@@ -31,7 +31,7 @@ export function LinkedSessions({ sessions, isInitiallyExpanded }: LinkedSessions
       {isExpanded && (
         <View style={styles.dates}>
           {sessions.map(({ id, date }, index) => (
-            <View key={id} style={[styles.cell, isLargeText && styles.wideCell]}>
+            <View key={id} style={[styles.cell, isLargeText ? styles.growingCell : styles.columnCell]}>
               <Chip
                 label={formatDate(date, 'dayMonthShort')}
                 accessibilityLabel={t('prescriptions.sessionLabel', {
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   dates: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.gutter - CELL_PADDING, paddingTop: 0 },
-  cell: { width: '33.33%', padding: CELL_PADDING },
-  wideCell: { width: '50%' },
+  cell: { padding: CELL_PADDING },
+  columnCell: { width: '33.33%' },
+  growingCell: { flexGrow: 1 },
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ListGroup, ListRow, PrescriptionProgress, SwipeToDelete, Touchable } from '../../components';
 import { SPACING } from '../../constants/theme';
-import { findById, type PrescriptionStatus } from '../../diary';
-import { useDiary, useFormatter, useToday } from '../../hooks';
+import { findById, type DiaryDocument, type PrescriptionStatus } from '../../diary';
+import { useDiary, useFormatter, useIsLargeText, useToday } from '../../hooks';
+import { useDocumentActions } from '../Documents/useDocumentActions';
 import { useDeletePrescription } from '../PrescriptionEditor';
 import { LinkedSessions } from './LinkedSessions';
 
@@ -13,6 +14,7 @@ export function PrescriptionCard({ status, isCurrent }: { status: PrescriptionSt
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const requestDeletion = useDeletePrescription();
   const { id, documentId, issuedDate, validUntil, unitsPrescribed } = status.prescription;
   const linkedDocument = findById(useDiary().documents, documentId);
@@ -30,22 +32,20 @@ export function PrescriptionCard({ status, isCurrent }: { status: PrescriptionSt
               <AppText variant="bodyStrong">{t('prescriptions.cardTitle', { count: unitsPrescribed })}</AppText>
               <AppText variant="secondary">{formatDateRange({ start: issuedDate, end: validUntil }, today)}</AppText>
             </View>
-            <Icon name="pencil-outline" size={20} color="secondaryText" />
+            {!isLargeText && <Icon name="pencil-outline" size={20} color="secondaryText" />}
           </View>
           <PrescriptionProgress status={status} />
         </Touchable>
         {status.sessions.length > 0 && <LinkedSessions sessions={status.sessions} isInitiallyExpanded={isCurrent} />}
-        {linkedDocument && (
-          <ListRow
-            icon="file-document-outline"
-            tone="accent"
-            title={linkedDocument.title}
-            onPress={() => navigation.navigate('DocumentViewer', { documentId: linkedDocument.id })}
-          />
-        )}
+        {linkedDocument && <DocumentRow record={linkedDocument} />}
       </ListGroup>
     </SwipeToDelete>
   );
+}
+
+function DocumentRow({ record }: { record: DiaryDocument }) {
+  const { openDocument } = useDocumentActions(record);
+  return <ListRow icon="file-document-outline" tone="accent" title={record.title} onPress={openDocument} />;
 }
 
 const styles = StyleSheet.create({

@@ -31,49 +31,51 @@ export function RadarChart({ comparisons }: { comparisons: TriggerComparison[] }
   return (
     <View aria-hidden style={styles.chart}>
       <AppText variant="bodyStrong">{t('insights.triggers.chartTitle')}</AppText>
-      <Svg width="100%" height={250} viewBox="-160 -126 320 232">
-        {ticks.slice(1).map((tick) => (
-          <Circle key={tick} r={toDistance(tick)} fill="none" stroke={colors.track} />
-        ))}
-        {comparisons.map(({ factor }, axisIndex) => {
-          const { x, y } = getPoint(axisIndex, RADIUS);
-          const isTopAxis = axisIndex === 0;
-          return (
-            <G key={factor}>
-              <Line x1={0} y1={0} x2={x} y2={y} stroke={colors.track} />
-              <SvgText
-                x={x * 1.36}
-                y={isTopAxis ? y - LABEL_SIZE : y + 3 * LABEL_SIZE}
-                textAnchor="middle"
-                fontFamily={FONTS.medium}
-                fontSize={LABEL_SIZE}
-                fill={colors.text}
-              >
-                {t(`insights.triggers.${factor}.axis`)}
-              </SvgText>
-            </G>
-          );
-        })}
-        {GROUP_NAMES.map((groupName) => (
-          <RadarArea
-            key={groupName}
-            distances={comparisons.map((comparison) => toDistance(comparison[groupName].meanPain))}
-            color={tones[GROUP_TONES[groupName]].fill}
-          />
-        ))}
-        {ticks.slice(1).map((tick) => (
-          <SvgText
-            key={tick}
-            y={toDistance(tick) - 4}
-            textAnchor="middle"
-            fontFamily={FONTS.regular}
-            fontSize={10}
-            fill={colors.secondaryText}
-          >
-            {tick}
-          </SvgText>
-        ))}
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox="-160 -126 320 232" style={StyleSheet.absoluteFill}>
+          {ticks.slice(1).map((tick) => (
+            <Circle key={tick} r={toDistance(tick)} fill="none" stroke={colors.track} />
+          ))}
+          {comparisons.map(({ factor }, axisIndex) => {
+            const { x, y } = getPoint(axisIndex, RADIUS);
+            const isTopAxis = axisIndex === 0;
+            return (
+              <G key={factor}>
+                <Line x1={0} y1={0} x2={x} y2={y} stroke={colors.track} />
+                <SvgText
+                  x={x * 1.36}
+                  y={isTopAxis ? y - LABEL_SIZE : y + 3 * LABEL_SIZE}
+                  textAnchor="middle"
+                  fontFamily={FONTS.medium}
+                  fontSize={LABEL_SIZE}
+                  fill={colors.text}
+                >
+                  {t(`insights.triggers.${factor}.axis`)}
+                </SvgText>
+              </G>
+            );
+          })}
+          {GROUP_NAMES.map((groupName) => (
+            <RadarArea
+              key={groupName}
+              distances={comparisons.map((comparison) => toDistance(comparison[groupName].meanPain))}
+              color={tones[GROUP_TONES[groupName]].fill}
+            />
+          ))}
+          {ticks.slice(1).map((tick) => (
+            <SvgText
+              key={tick}
+              y={toDistance(tick) - 4}
+              textAnchor="middle"
+              fontFamily={FONTS.regular}
+              fontSize={10}
+              fill={colors.secondaryText}
+            >
+              {tick}
+            </SvgText>
+          ))}
+        </Svg>
+      </View>
       <View style={styles.legend}>
         {GROUP_NAMES.map((groupName) => (
           <View key={groupName} style={styles.legendItem}>
@@ -106,6 +108,7 @@ function RadarArea({ distances, color }: { distances: number[]; color: string })
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.small },
+  drawing: { aspectRatio: 320 / 232 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.gutter },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: RADII.round },
