@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { Services } from '../services';
 import { discardPreparedFile, prepareFile, type PreparedFile } from '../storage';
 import { diagnoseFileError, type FileProblem } from './useFileProblems';
@@ -55,22 +55,27 @@ export function useFileSelection(kind: FileKind): FileSelection {
   const [problem, setProblem] = useState<FileProblem | null>(null);
   const [pendingSource, setPendingSource] = useState<FileSource | null>(null);
   const isMounted = useRef(false);
+  // An unmount can precede the render of `file`, so the cleanup reads this ref.
+  const ownedFile = useRef<PreparedFile | null>(null);
+
+  const replaceFile = useCallback(
+    (nextFile: PreparedFile | null) => {
+      if (ownedFile.current) {
+        discardPreparedFile(fileSystem, ownedFile.current);
+      }
+      ownedFile.current = nextFile;
+      setFile(nextFile);
+    },
+    [fileSystem],
+  );
 
   useEffect(() => {
     isMounted.current = true;
     return () => {
       isMounted.current = false;
+      replaceFile(null);
     };
-  }, []);
-
-  useEffect(
-    () => () => {
-      if (file) {
-        discardPreparedFile(fileSystem, file);
-      }
-    },
-    [fileSystem, file],
-  );
+  }, [replaceFile]);
 
   async function selectFile(source: FileSource) {
     setProblem(null);
@@ -85,9 +90,9 @@ export function useFileSelection(kind: FileKind): FileSelection {
       await discardPreparedFile(fileSystem, result);
       return null;
     }
-    setFile(result);
+    replaceFile(result);
     return result;
   }
 
-  return { kind, file, problem, pendingSource, selectFile, clearFile: () => setFile(null) };
+  return { kind, file, problem, pendingSource, selectFile, clearFile: () => replaceFile(null) };
 }

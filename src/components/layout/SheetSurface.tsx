@@ -55,7 +55,7 @@ export function SheetSurface({ title, footer, onClose, children }: SheetProps & 
         <View style={styles.header}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
-            <AppText variant="section" role="heading" style={styles.title}>
+            <AppText variant="section" role="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" variant="plain" accessibilityLabel={t('common.close')} onPress={onClose} />
@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: SPACING.small, paddingLeft: SPACING.gutter, paddingRight: SPACING.tiny },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADII.round, backgroundColor: colors.track },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 10 },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
   footer: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },

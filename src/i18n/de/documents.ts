@@ -19,7 +19,7 @@ export const documents: typeof english = {
   allowance: {
     within: {
       title: '{{count}} von {{max}} kostenlosen Plätzen belegt',
-      hint: 'Premium hat Platz für alle deine Unterlagen.',
+      hint: 'Premium hat Platz für mehr.',
     },
     exceeded: {
       title: 'Alle {{count}} Unterlagen bleiben dir erhalten',

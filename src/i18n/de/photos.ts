@@ -7,7 +7,7 @@ export const photos: typeof english = {
   compare: 'Vergleichen',
   selectedCount: '{{count}} von 2 gewählt',
   selectionHint: 'Wähle zwei Fotos zum Vergleichen.',
-  secondPhotoHint: 'Füge in ein paar Wochen ein zweites Foto hinzu, um beide zu vergleichen.',
+  secondPhotoHint: 'Für einen Vergleich fehlt noch ein zweites Foto.',
   privacy: 'Hier aufgenommene Fotos landen nicht in deiner Galerie. Sie bleiben in Semestra und deinen Sicherungen.',
   empty: {
     title: 'Sieh, was sich verändert',

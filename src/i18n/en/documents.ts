@@ -15,7 +15,7 @@ export const documents = {
   types: { pdf: 'PDF', image: 'Image' },
   sources: { camera: 'Camera', library: 'Gallery', files: 'Files' },
   allowance: {
-    within: { title: '{{count}} of {{max}} free documents used', hint: 'Premium has room for all your paperwork.' },
+    within: { title: '{{count}} of {{max}} free documents used', hint: 'Premium has room for more.' },
     exceeded: {
       title: 'All {{count}} documents stay available',
       hint: 'The free version holds {{max}}. Adding more needs Premium.',

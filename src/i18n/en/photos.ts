@@ -5,7 +5,7 @@ export const photos = {
   compare: 'Compare',
   selectedCount: '{{count}} of 2 selected',
   selectionHint: 'Select two photos to compare.',
-  secondPhotoHint: 'Add a second photo in a few weeks to compare the two.',
+  secondPhotoHint: 'Add a second photo to compare them.',
   privacy: 'Photos taken here stay out of your phone’s gallery. They are kept in Semestra and its backups.',
   empty: { title: 'See what changes', hint: 'Take a photo today and another in a few weeks, then blend between them.' },
   editor: {

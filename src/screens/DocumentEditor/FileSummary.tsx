@@ -19,7 +19,7 @@ export function FileSummary({ file, onRemove }: { file: PreparedFile; onRemove: 
         <AppText variant="secondary">{formatFileSize(file.sizeBytes)}</AppText>
       </View>
       <IconButton
-        icon="close"
+        icon="trash-can-outline"
         variant="plain"
         color="secondaryText"
         accessibilityLabel={t('documents.editor.removeFile')}

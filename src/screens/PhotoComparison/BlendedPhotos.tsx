@@ -3,12 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { StoredImage } from '../../components';
-import { RADII } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import type { ProgressPhoto } from '../../diary';
 import { createThemedStyles } from '../../hooks';
 
+/** That of a phone's camera held upright. */
+const FRAME_ASPECT_RATIO = 3 / 4;
 /** Leaves room for the slider without scrolling. */
-const WINDOW_HEIGHT_SHARE = 0.54;
+const MAX_WINDOW_HEIGHT_SHARE = 0.62;
 /** Each photo fits into a box this wide, which the frame crops, so that every photo fills exactly the same height. */
 const WIDEST_ASPECT_RATIO = 2.4;
 const MIN_SCALE = 0.5;
@@ -25,7 +27,9 @@ interface BlendedPhotosProps {
 export function BlendedPhotos({ before, after, blend }: BlendedPhotosProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const windowSize = useWindowDimensions();
+  const frameWidth = windowSize.width - 2 * SPACING.gutter;
+  const height = Math.round(Math.min(frameWidth / FRAME_ASPECT_RATIO, windowSize.height * MAX_WINDOW_HEIGHT_SHARE));
   const imageStyle = [styles.image, { height, width: height * WIDEST_ASPECT_RATIO }];
   const maxOffset = height / 3;
 

@@ -66,7 +66,11 @@ function NewPhoto({ selection, isSubmitted }: { selection: FileSelection; isSubm
     <View>
       <FileImage path={selection.file.path} resizeMode="contain" style={styles.preview} />
       <View style={styles.removeButton}>
-        <IconButton icon="close" accessibilityLabel={t('photos.editor.removePhoto')} onPress={selection.clearFile} />
+        <IconButton
+          icon="trash-can-outline"
+          accessibilityLabel={t('photos.editor.removePhoto')}
+          onPress={selection.clearFile}
+        />
       </View>
     </View>
   );
