@@ -13,8 +13,6 @@ export const report: typeof english = {
   contents: {
     onePage: 'Eine Seite mit Kennzahlen, Kompression Tag für Tag, Monatstabelle und Kurven für Schmerz und BMI.',
     detailed: 'Die Übersichtsseite, dann alle Tage, Einheiten, Gewichte, Umfänge und Verordnungen.',
-    attachments_one: 'Danach folgt {{count}} Anlage.',
-    attachments_other: 'Danach folgen {{count}} Anlagen.',
     logged: 'Tage erfasst',
     worn: 'Tage getragen',
     sessions: 'Einheiten',

@@ -109,6 +109,7 @@ export const reportDocument: typeof english = {
     garment: 'Versorgung',
     reason: 'Grund ohne Kompression',
     pain: 'Schmerz (0–10)',
+    painOnTwoLines: 'Schmerz\n(0–10)',
     swelling: 'Schwellung',
     zones: 'Schmerzzonen',
     zone: 'Zone',

@@ -8,8 +8,6 @@ export const report = {
   contents: {
     onePage: 'One page with key figures, compression day by day, a table by month, and pain and BMI graphs.',
     detailed: 'The summary page, then every day, session, weight, measurement and prescription.',
-    attachments_one: '{{count}} document follows.',
-    attachments_other: '{{count}} documents follow.',
     logged: 'Days logged',
     worn: 'Days worn',
     sessions: 'Sessions',

@@ -99,6 +99,7 @@ export const reportDocument = {
     garment: 'Garment',
     reason: 'Reason not worn',
     pain: 'Pain (0–10)',
+    painOnTwoLines: 'Pain\n(0–10)',
     swelling: 'Swelling',
     zones: 'Pain zones',
     zone: 'Zone',

@@ -63,7 +63,7 @@ function renderMonthTable(context: ReportContext, month: DateRange): Content {
     columns: [
       { header: t('common.date'), width: 12 },
       { header: t('reportDocument.columns.compression'), width: 25 },
-      { header: t('reportDocument.columns.pain'), width: 9, isNumeric: true },
+      { header: t('reportDocument.columns.painOnTwoLines'), width: 9, isNumeric: true },
       { header: t('reportDocument.columns.swelling'), width: 10 },
       { header: t('reportDocument.columns.zones'), width: 31 },
       { header: t('reportDocument.columns.remarks'), width: 13 },

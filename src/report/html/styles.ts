@@ -74,6 +74,6 @@ th { font-weight: normal; text-align: left; }
 .cells { display: flex; }
 .cells > div { flex: none; padding-right: 8px; }
 .cells > .number { text-align: right; padding-right: 14px; }
-thead .cells { align-items: flex-end; font-size: 9.5px; }
+thead .cells { align-items: flex-end; font-size: 9.5px; white-space: pre-line; }
 .note { margin-top: 1px; font-style: italic; white-space: pre-line; }
 `);

@@ -19,20 +19,26 @@ export function ContentsCard({ summary, options, onPreview }: ContentsCardProps)
   const { formatCount, formatDateRange } = useFormatter();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const attachmentCount = options.documentIds.length;
-  const attachmentText = attachmentCount > 0 ? ` ${t('report.contents.attachments', { count: attachmentCount })}` : '';
+  const hasMorePages = options.layout === 'detailed' || options.documentIds.length > 0;
 
   return (
     <>
       <Card tone="accent">
         <View style={styles.row}>
-          {!isLargeText && <PageIllustration hasMorePages={options.layout === 'detailed' || attachmentCount > 0} />}
+          {!isLargeText && <PageIllustration hasMorePages={hasMorePages} />}
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{formatDateRange(summary.range, today)}</AppText>
-            <AppText variant="secondary">{t(`report.contents.${options.layout}`) + attachmentText}</AppText>
+            <AppText variant="secondary">{t(`report.contents.${options.layout}`)}</AppText>
+            <Button
+              label={t('report.preview')}
+              icon="eye-outline"
+              variant="secondary"
+              isCompact
+              onPress={onPreview}
+              style={styles.preview}
+            />
           </View>
         </View>
-        <Button label={t('report.preview')} icon="eye-outline" variant="text" onPress={onPreview} />
       </Card>
       <StatTiles
         stats={[
@@ -48,4 +54,5 @@ export function ContentsCard({ summary, options, onPreview }: ContentsCardProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter },
   texts: { flex: 1, gap: SPACING.tiny },
+  preview: { alignSelf: 'flex-start', marginTop: SPACING.tiny },
 });

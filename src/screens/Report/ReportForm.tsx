@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
@@ -6,16 +7,17 @@ import {
   Disclaimer,
   FormScreen,
   ListGroup,
-  ListRow,
   SectionHeader,
   StackHeader,
   TaskProgress,
   TextField,
   ToggleRow,
 } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { AttachmentSection } from './AttachmentSection';
 import { ContentsCard } from './ContentsCard';
 import { OptionsCard } from './OptionsCard';
+import { SpreadsheetSection } from './SpreadsheetSection';
 import { useReportForm } from './useReportForm';
 import { useReportTask } from './useReportTask';
 
@@ -39,63 +41,54 @@ export function ReportForm() {
 
   return (
     <FormScreen header={<StackHeader title={t('report.title')} />} footer={footer}>
-      {asksForName && (
-        <Card>
-          <TextField
-            control={control}
-            name="fullName"
-            label={t('report.name.label')}
-            hint={t('report.name.hint')}
-            autoCapitalize="words"
-            autoComplete="name"
+      <View aria-disabled={progress !== null} style={[styles.content, progress && styles.locked]}>
+        {asksForName && (
+          <Card>
+            <TextField
+              control={control}
+              name="fullName"
+              label={t('report.name.label')}
+              hint={t('report.name.hint')}
+              autoCapitalize="words"
+              autoComplete="name"
+            />
+          </Card>
+        )}
+        <OptionsCard {...form} />
+        {hasRecords && (
+          <ContentsCard summary={periodModel.summary} options={options} onPreview={() => startTask('previewPdf')} />
+        )}
+        <AttachmentSection
+          selectedIds={options.documentIds}
+          onChange={(documentIds) => changeOptions({ documentIds })}
+        />
+
+        <SectionHeader title={t('report.privacy.title')} />
+        <ListGroup>
+          <ToggleRow
+            isListRow
+            label={t('report.privacy.notes')}
+            value={options.includesNotes}
+            onChange={(includesNotes) => changeOptions({ includesNotes })}
           />
-        </Card>
-      )}
-      <OptionsCard {...form} />
-      {hasRecords && (
-        <ContentsCard summary={periodModel.summary} options={options} onPreview={() => startTask('previewPdf')} />
-      )}
-      <AttachmentSection selectedIds={options.documentIds} onChange={(documentIds) => changeOptions({ documentIds })} />
+          <ToggleRow
+            isListRow
+            label={t('report.privacy.cycle')}
+            value={options.includesCycle}
+            onChange={(includesCycle) => changeOptions({ includesCycle })}
+          />
+        </ListGroup>
+        <AppText variant="caption">{t('report.privacy.hint')}</AppText>
 
-      <SectionHeader title={t('report.privacy.title')} />
-      <ListGroup>
-        <ToggleRow
-          isListRow
-          label={t('report.privacy.notes')}
-          value={options.includesNotes}
-          onChange={(includesNotes) => changeOptions({ includesNotes })}
-        />
-        <ToggleRow
-          isListRow
-          label={t('report.privacy.cycle')}
-          value={options.includesCycle}
-          onChange={(includesCycle) => changeOptions({ includesCycle })}
-        />
-      </ListGroup>
-      <AppText variant="caption">{t('report.privacy.hint')}</AppText>
-
-      {hasRecords && (
-        <>
-          <SectionHeader title={t('report.spreadsheets.title')} />
-          <ListGroup>
-            <ListRow
-              icon="file-excel-outline"
-              tone="green"
-              title={t('report.spreadsheets.excel')}
-              subtitle={t('report.spreadsheets.excelHint')}
-              onPress={() => startTask('excel')}
-            />
-            <ListRow
-              icon="file-delimited-outline"
-              tone="teal"
-              title={t('report.spreadsheets.csv')}
-              subtitle={t('report.spreadsheets.csvHint')}
-              onPress={() => startTask('csv')}
-            />
-          </ListGroup>
-        </>
-      )}
-      <Disclaimer />
+        {hasRecords && <SpreadsheetSection onExport={startTask} />}
+        <Disclaimer />
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap },
+  // A choice made during a task would not reach its file.
+  locked: { pointerEvents: 'none', opacity: 0.5 },
+});
