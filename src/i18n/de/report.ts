@@ -26,7 +26,7 @@ export const report: typeof english = {
     add: 'Namen eintragen',
   },
   period: 'Zeitraum',
-  periods: { wholeDiary: 'Gesamt', lastSixMonths: 'Letzte 6 Monate', custom: 'Eigener' },
+  periods: { wholeDiary: 'Gesamt', lastSixMonths: 'Letzte 6 Monate', custom: 'Von – bis' },
   start: 'Von',
   end: 'Bis',
   layout: 'Umfang',
@@ -35,7 +35,7 @@ export const report: typeof english = {
   privacy: {
     title: 'Persönliches',
     notes: 'Mit Notizen',
-    cycle: 'Mit Zyklusdaten',
+    cycle: 'Mit Zyklus',
     hint: 'Gilt für den ausführlichen Bericht und die Tabellen. Die Übersichtsseite zeigt beides nicht.',
   },
   attachments: {

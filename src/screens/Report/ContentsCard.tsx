@@ -24,10 +24,10 @@ export function ContentsCard({ summary, options, onPreview }: ContentsCardProps)
   return (
     <>
       <Card tone="accent">
+        <AppText variant="bodyStrong">{formatDateRange(summary.range, today)}</AppText>
         <View style={styles.row}>
           {!isLargeText && <PageIllustration hasMorePages={hasMorePages} />}
           <View style={styles.texts}>
-            <AppText variant="bodyStrong">{formatDateRange(summary.range, today)}</AppText>
             <AppText variant="secondary">{t(`report.contents.${options.layout}`)}</AppText>
             <Button
               label={t('report.preview')}

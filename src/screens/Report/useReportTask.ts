@@ -47,7 +47,7 @@ export function useReportTask(submitForm: ReportFormState['submitForm']) {
     }
     return requestConfirmation({
       title: t('report.attachments.problemTitle', { count: problems.length }),
-      message: `${problems.join('\n')}\n\n${t('report.attachments.problemHint')}`,
+      message: [...problems, t('report.attachments.problemHint')].join('\n\n'),
       confirmLabel: t('report.attachments.continue'),
     });
   }
