@@ -1,0 +1,4 @@
+import { runMain } from '../../benchmarks/hermes/runMain';
+import { runScenarios } from './scenarios';
+
+runMain(runScenarios);
