@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createDayEntries, createDayEntry, createDiary, createSession } from '../__tests__/support/records';
+import { createI18n } from '../src/i18n';
 import { tapPain } from './support/logging';
 import { expect, test } from './support/test';
 
@@ -28,11 +29,11 @@ test('acceptance check 3: a logged day is green in the calendar, with a streak o
   await page.getByRole('radio', { name: '2', exact: true }).click();
   await tapPain(page, 4);
   await saveForm(page);
-  await expect(page.getByRole('status')).toContainText('17 March saved: compression 10 h · class 2 · pain 4');
+  await expect(page.getByRole('status')).toContainText('17 March saved: compression 10 h, class 2, pain 4');
   await page.getByRole('tab', { name: 'Calendar' }).click();
 
   const today = getButton(page, 'Today, Wednesday, 17 March, compression worn');
-  await expect(today.locator('div').first()).toHaveCSS('background-color', GREEN);
+  await expect(today.locator('..').locator('div').first()).toHaveCSS('background-color', GREEN);
   await expect(page.getByText('Current streak').locator('..')).toHaveText('Current streak1 day');
 });
 
@@ -72,7 +73,10 @@ for (const [width, height] of [
   [390, 844],
   [320, 568],
 ]) {
-  test(`a day takes three taps and no scrolling at ${width}×${height}, and survives a reload`, async ({ page, app }) => {
+  test(`a day takes three taps and no scrolling at ${width}×${height}, and survives a reload`, async ({
+    page,
+    app,
+  }) => {
     await page.setViewportSize({ width, height });
     await app.open({ diary: createDiary({ dayEntries: createDayEntries('2027-03-16', 7) }) });
     const eventCounts = await page.evaluateHandle(() => {
@@ -90,6 +94,15 @@ for (const [width, height] of [
     await expect(getButton(page, /Today is logged/)).toContainText('Pain 4 of 10');
   });
 }
+
+test('the pain slider needs no scrolling in German at 320×568', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ diary: createDiary(), language: 'de' });
+
+  await getButton(page, createI18n('de').t('dashboard.logToday')).click();
+
+  await expect(page.getByRole('slider', { name: 'Schmerz' })).toBeInViewport({ ratio: 1 });
+});
 
 test('a double click on Save stores one entry and one session', async ({ page, app }) => {
   await app.open({ diary: createDiary(), preferences });

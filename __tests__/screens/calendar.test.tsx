@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { answerConfirmation, pressControl, readDiary, setPain } from '../support/logging';
+import { pressControl } from '../support/interactions';
+import { answerConfirmation, readDiary, setPain } from '../support/logging';
 import { createDayEntries, createDayEntry, createDiary, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function openCalendar(tables = {}) {
   const app = await renderApp({ diary: createDiary(tables) });
-  await pressControl(app, 'Calendar', 'tab');
+  await pressControl('Calendar', 'tab');
   return app;
 }
 
@@ -22,9 +23,9 @@ describe('the month', () => {
   });
 
   test('speaks a day in German', async () => {
-    const app = await renderApp({ diary: createDiary({ dayEntries: [createDayEntry('2027-03-01')] }), locale: 'de-DE' });
+    await renderApp({ diary: createDiary({ dayEntries: [createDayEntry('2027-03-01')] }), locale: 'de-DE' });
 
-    await pressControl(app, 'Kalender', 'tab');
+    await pressControl('Kalender', 'tab');
 
     expect(screen.getByLabelText('Montag, 1. März, Kompression getragen')).toBeOnTheScreen();
   });
@@ -54,10 +55,10 @@ describe('the month', () => {
   });
 
   test('leads to an entry that is dated after today', async () => {
-    const app = await openCalendar({ dayEntries: [createDayEntry('2027-04-01')] });
+    await openCalendar({ dayEntries: [createDayEntry('2027-04-01')] });
 
-    await pressControl(app, 'Next month');
-    await pressControl(app, 'Thursday, 1 April, compression worn');
+    await pressControl('Next month');
+    await pressControl('Thursday, 1 April, compression worn');
 
     expect(screen.getByRole('button', { name: 'Edit entry' })).toBeOnTheScreen();
   });
@@ -72,11 +73,11 @@ describe('the month', () => {
   });
 
   test('is chosen from another year in the picker', async () => {
-    const app = await openCalendar({ dayEntries: createDayEntries('2026-05-10', 2) });
+    await openCalendar({ dayEntries: createDayEntries('2026-05-10', 2) });
 
-    await pressControl(app, 'March 2027. Choose a month');
-    await pressControl(app, 'Previous year');
-    await pressControl(app, 'May 2026, 2 days logged', 'radio');
+    await pressControl('March 2027. Choose a month');
+    await pressControl('Previous year');
+    await pressControl('May 2026, 2 days logged', 'radio');
 
     expect(screen.getByLabelText('Sunday, 10 May, compression worn')).toBeOnTheScreen();
   });
@@ -92,7 +93,7 @@ test('the longest streaks state their dates', async () => {
 describe('a day', () => {
   async function openDay(tables) {
     const app = await openCalendar(tables);
-    await pressControl(app, /^Tuesday, 2 March/);
+    await pressControl(/^Tuesday, 2 March/);
     return app;
   }
 
@@ -107,11 +108,11 @@ describe('a day', () => {
   });
 
   test('without an entry can be logged, and then shows it', async () => {
-    const app = await openDay({ dayEntries: [createDayEntry('2027-03-01')] });
+    await openDay({ dayEntries: [createDayEntry('2027-03-01')] });
 
-    await pressControl(app, 'Log this day');
-    await setPain(app, 2);
-    await pressControl(app, 'Save');
+    await pressControl('Log this day');
+    await setPain(2);
+    await pressControl('Save');
 
     expect(screen.getByText('Pain 2 of 10')).toBeOnTheScreen();
     expect(screen.getByText('Added on 17 March. The report counts this day as added later.')).toBeOnTheScreen();
@@ -120,8 +121,8 @@ describe('a day', () => {
   test('adds a session on its own date, and no entry', async () => {
     const app = await openDay();
 
-    await pressControl(app, 'Add session');
-    await pressControl(app, 'Save');
+    await pressControl('Add session');
+    await pressControl('Save');
 
     expect(await readDiary(app)).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
   });
@@ -132,9 +133,9 @@ describe('a day', () => {
       therapySessions: [createSession('2027-03-02')],
     });
 
-    await pressControl(app, 'Delete entry');
+    await pressControl('Delete entry');
     expect(screen.getByText(/Its therapy session stays in your diary/)).toBeOnTheScreen();
-    await answerConfirmation(app, 'Delete this entry?', 'Delete');
+    await answerConfirmation('Delete this entry?', 'Delete');
 
     expect(await readDiary(app)).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
   });
@@ -142,8 +143,8 @@ describe('a day', () => {
   test('keeps its entry when the deletion is cancelled', async () => {
     const app = await openDay({ dayEntries: [createDayEntry('2027-03-02')] });
 
-    await pressControl(app, 'Delete entry');
-    await answerConfirmation(app, 'Delete this entry?', 'Cancel');
+    await pressControl('Delete entry');
+    await answerConfirmation('Delete this entry?', 'Cancel');
 
     expect((await readDiary(app)).dayEntries).toHaveLength(1);
   });

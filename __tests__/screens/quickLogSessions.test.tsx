@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { enterText, pressControl, readDiary, setPain } from '../support/logging';
+import { enterText, pressControl } from '../support/interactions';
+import { readDiary, setPain } from '../support/logging';
 import { createDayEntry, createDiary, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -10,22 +11,22 @@ Object.assign(ScrollView.prototype, { assureFocusedInputVisible });
 
 async function openQuickLog(tables = {}) {
   const app = await renderApp({ diary: createDiary({ dayEntries: [createDayEntry('2027-03-16')], ...tables }) });
-  await pressControl(app, 'Log today');
-  await setPain(app, 0);
+  await pressControl('Log today');
+  await setPain(0);
   return app;
 }
 
 async function saveSessions(app) {
-  await pressControl(app, 'Save');
+  await pressControl('Save');
   return (await readDiary(app)).therapySessions;
 }
 
 test('each session has its own duration and note', async () => {
   const app = await openQuickLog();
-  await pressControl(app, 'Add session: Drainage');
-  await pressControl(app, 'Add session: Exercise');
-  await enterText(app, 'Duration, session 1', '60');
-  await enterText(app, 'Note, session 2', 'Aqua class');
+  await pressControl('Add session: Drainage');
+  await pressControl('Add session: Exercise');
+  await enterText('Duration, session 1', '60');
+  await enterText('Note, session 2', 'Aqua class');
 
   expect(await saveSessions(app)).toMatchObject([
     { date: '2027-03-17', kind: 'mld', durationMin: 60, note: '' },
@@ -37,15 +38,15 @@ test('removing a row deletes that session and leaves the next one unchanged', as
   const exercise = createSession('2027-03-17', { kind: 'exercise', durationMin: 20, note: 'Walk' });
   const app = await openQuickLog({ therapySessions: [createSession('2027-03-17'), exercise] });
 
-  await pressControl(app, 'Remove session 1: Lymphatic drainage');
+  await pressControl('Remove session 1: Lymphatic drainage');
 
   expect(await saveSessions(app)).toMatchObject([{ id: exercise.id, kind: 'exercise', durationMin: 20, note: 'Walk' }]);
 });
 
 test('a duration outside the range names the range and saves nothing', async () => {
   const app = await openQuickLog();
-  await pressControl(app, 'Add session: Exercise');
-  await enterText(app, 'Duration, session 1', '0');
+  await pressControl('Add session: Exercise');
+  await enterText('Duration, session 1', '0');
 
   expect(await saveSessions(app)).toEqual([]);
   expect(screen.getByText('Enter a value from 1 to 600.')).toBeOnTheScreen();
@@ -53,18 +54,18 @@ test('a duration outside the range names the range and saves nothing', async () 
 });
 
 test('a thirteenth session names the limit and adds no row', async () => {
-  const app = await openQuickLog({ therapySessions: Array.from({ length: 12 }, () => createSession('2027-03-17')) });
+  await openQuickLog({ therapySessions: Array.from({ length: 12 }, () => createSession('2027-03-17')) });
 
-  await pressControl(app, 'Add session: Exercise');
+  await pressControl('Add session: Exercise');
 
   expect(screen.getByText('A day can hold up to 12 therapy sessions.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Duration, session 13')).toBeNull();
 });
 
 test('a drainage row has no prescription field without prescriptions', async () => {
-  const app = await openQuickLog();
+  await openQuickLog();
 
-  await pressControl(app, 'Add session: Drainage');
+  await pressControl('Add session: Drainage');
 
   expect(screen.queryByText('Prescription')).toBeNull();
 });
@@ -74,18 +75,18 @@ test('a second drainage row takes the next prescription once the first has used 
   const newer = createPrescription('2027-03-01', '2027-05-01');
   const app = await openQuickLog({ prescriptions: [older, newer] });
 
-  await pressControl(app, 'Add session: Drainage');
-  await pressControl(app, 'Add session: Drainage');
+  await pressControl('Add session: Drainage');
+  await pressControl('Add session: Drainage');
 
   expect(await saveSessions(app)).toMatchObject([{ prescriptionId: older.id }, { prescriptionId: newer.id }]);
 });
 
 test('the link of a drainage row can be removed', async () => {
   const app = await openQuickLog({ prescriptions: [createPrescription('2027-03-01', '2027-05-01')] });
-  await pressControl(app, 'Add session: Drainage');
+  await pressControl('Add session: Drainage');
   expect(screen.getByRole('radio', { name: '1 March · 10 units' })).toBeChecked();
 
-  await pressControl(app, 'No prescription', 'radio');
+  await pressControl('No prescription', 'radio');
 
   expect(await saveSessions(app)).toMatchObject([{ prescriptionId: null }]);
 });

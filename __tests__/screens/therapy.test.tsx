@@ -1,21 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { answerConfirmation, enterText, pressControl, readDiary } from '../support/logging';
+import { enterText, pressControl } from '../support/interactions';
+import { answerConfirmation, readDiary } from '../support/logging';
 import { createDiary, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function openTherapy(tables = {}) {
   const app = await renderApp({ diary: createDiary(tables) });
-  await pressControl(app, 'Therapy', 'tab');
+  await pressControl('Therapy', 'tab');
   return app;
 }
 
 async function saveSessions(app) {
-  await pressControl(app, 'Save');
+  await pressControl('Save');
   return (await readDiary(app)).therapySessions;
 }
 
 async function pickSessionDate(app, date) {
-  await pressControl(app, /^Date:/);
+  await pressControl(/^Date:/);
   await app.pickDate(date);
 }
 
@@ -47,21 +48,21 @@ describe('the list', () => {
   });
 
   test('shows only the selected kind', async () => {
-    const app = await openTherapy({
+    await openTherapy({
       therapySessions: [createSession('2027-03-15'), createSession('2027-03-16', { kind: 'exercise' })],
     });
 
-    await pressControl(app, 'Exercise', 'radio');
+    await pressControl('Exercise', 'radio');
 
     expect(screen.getByText('Tue 16 Mar')).toBeOnTheScreen();
     expect(screen.queryByText('Mon 15 Mar')).toBeNull();
   });
 
   test('is filtered when the exercise light opens it', async () => {
-    const app = await renderApp({ diary: createDiary({ therapySessions: [createSession('2027-03-15')] }) });
+    await renderApp({ diary: createDiary({ therapySessions: [createSession('2027-03-15')] }) });
 
-    await pressControl(app, /^Exercise/);
-    await pressControl(app, 'Open exercise');
+    await pressControl(/^Exercise/);
+    await pressControl('Open exercise');
 
     expect(screen.getByRole('radio', { name: 'Exercise' })).toBeChecked();
   });
@@ -70,32 +71,32 @@ describe('the list', () => {
 describe('a new session', () => {
   async function openEditor(tables) {
     const app = await openTherapy(tables);
-    await pressControl(app, 'Add session');
+    await pressControl('Add session');
     return app;
   }
 
   test('has the kind of the filter', async () => {
     const app = await openTherapy({ therapySessions: [createSession('2027-03-15')] });
-    await pressControl(app, 'Nutrition', 'radio');
+    await pressControl('Nutrition', 'radio');
 
-    await pressControl(app, 'Add session');
+    await pressControl('Add session');
 
     expect((await saveSessions(app))[1]).toMatchObject({ kind: 'nutrition', date: '2027-03-17' });
   });
 
   test('takes the usual duration of the chosen kind', async () => {
-    const app = await openEditor();
+    await openEditor();
 
-    await pressControl(app, 'Exercise', 'radio');
+    await pressControl('Exercise', 'radio');
 
     expect(screen.getByLabelText('Duration')).toHaveDisplayValue('30');
   });
 
   test('keeps a typed duration when the kind changes', async () => {
-    const app = await openEditor();
-    await enterText(app, 'Duration', '75');
+    await openEditor();
+    await enterText('Duration', '75');
 
-    await pressControl(app, 'Exercise', 'radio');
+    await pressControl('Exercise', 'radio');
 
     expect(screen.getByLabelText('Duration')).toHaveDisplayValue('75');
   });
@@ -111,7 +112,7 @@ describe('a new session', () => {
 
   test('stays unlinked after the link was removed, whatever the date', async () => {
     const app = await openEditor({ prescriptions: [createPrescription('2027-03-01', '2027-05-01')] });
-    await pressControl(app, 'No prescription', 'radio');
+    await pressControl('No prescription', 'radio');
 
     await pickSessionDate(app, '2027-03-10');
 
@@ -129,7 +130,7 @@ describe('a new session', () => {
 
   test('keeps its input when the save fails', async () => {
     const app = await openEditor();
-    await enterText(app, 'Note', 'Both legs');
+    await enterText('Note', 'Both legs');
     app.controls.setOutcomes({ disk: 'full' });
 
     expect(await saveSessions(app)).toEqual([]);
@@ -140,14 +141,14 @@ describe('a new session', () => {
 describe('a stored session', () => {
   async function openEditor(session) {
     const app = await openTherapy({ therapySessions: [session] });
-    await pressControl(app, /Lymphatic drainage/);
+    await pressControl(/Lymphatic drainage/);
     return app;
   }
 
   test('stays editable while it is dated after today', async () => {
     const app = await openEditor(createSession('2027-03-18'));
 
-    await enterText(app, 'Duration', '50');
+    await enterText('Duration', '50');
 
     expect(await saveSessions(app)).toMatchObject([{ date: '2027-03-18', durationMin: 50 }]);
   });
@@ -155,8 +156,8 @@ describe('a stored session', () => {
   test('is deleted after confirmation', async () => {
     const app = await openEditor(createSession('2027-03-16'));
 
-    await pressControl(app, 'Delete');
-    await answerConfirmation(app, 'Delete this session?', 'Delete');
+    await pressControl('Delete');
+    await answerConfirmation('Delete this session?', 'Delete');
 
     expect((await readDiary(app)).therapySessions).toEqual([]);
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();

@@ -32,7 +32,10 @@ async function openCalendar({ page, t }: SceneContext) {
 async function openDay(context: SceneContext, dayOfMonth: number) {
   const { page, t } = context;
   await openCalendar(context);
-  await page.getByRole('button').filter({ hasText: new RegExp(`^${dayOfMonth}$`) }).click();
+  await page
+    .getByRole('button')
+    .filter({ hasText: new RegExp(`^${dayOfMonth}$`) })
+    .click();
   await page.getByRole('button', { name: t('therapy.addSession') }).waitFor();
 }
 

@@ -34,7 +34,10 @@ export const scenes: Scene[] = [
     async steps(context) {
       const { page, t } = context;
       await openTherapy(context);
-      await page.getByRole('button', { name: new RegExp(`^${t('record.therapyKind.mld')}`) }).first().click();
+      await page
+        .getByRole('button', { name: new RegExp(`^${t('record.therapyKind.mld')}`) })
+        .first()
+        .click();
       await page.getByRole('dialog').waitFor();
     },
   },

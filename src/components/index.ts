@@ -52,3 +52,4 @@ export * from './readings/TrendCard';
 export * from './ThemeProvider';
 export * from './therapy/PrescriptionField';
 export * from './therapy/SessionCard';
+export * from './therapy/TherapyKindGrid';

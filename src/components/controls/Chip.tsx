@@ -6,7 +6,7 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';

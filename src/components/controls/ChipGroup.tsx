@@ -1,4 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { Chip } from './Chip';
 
 interface GroupProps<T> {
@@ -57,6 +58,7 @@ export function MultipleChipGroup<T extends string>(props: MultipleChipGroupProp
           label={getLabel(option)}
           isSelected={values.includes(option)}
           onPress={() => toggleOption(option)}
+          style={styles.sharedWidth}
         />
       ))}
     </View>
@@ -65,5 +67,6 @@ export function MultipleChipGroup<T extends string>(props: MultipleChipGroupProp
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  sharedWidth: { flexGrow: 1 },
+  // The free width becomes the padding, so that a row wraps as late as possible.
+  sharedWidth: { flexGrow: 1, paddingHorizontal: SPACING.tiny },
 });

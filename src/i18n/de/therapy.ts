@@ -10,8 +10,13 @@ export const therapy: typeof english = {
   addSession: 'Einheit hinzufügen',
   empty: {
     title: 'Noch keine Einheiten',
-    hint: 'Lymphdrainage, manuelle Therapie, Bewegung und Ernährung gehören in deinen Nachweis.',
-    filteredHint: 'Hier erscheinen Einheiten dieser Art: {{kind}}.',
+    hint: {
+      all: 'Lymphdrainage, manuelle Therapie, Bewegung und Ernährung gehören in deinen Nachweis.',
+      mld: 'Trage jeden Termin zur Lymphdrainage ein, auch vergangene.',
+      manual: 'Trage jeden Termin zur manuellen Therapie ein, auch vergangene.',
+      exercise: 'Spazieren, Schwimmen oder Radfahren zählt, auch wenn es nur kurz ist.',
+      nutrition: 'Ernährungsberatung und Kurse gehören hierher.',
+    },
   },
   editor: {
     newTitle: 'Neue Einheit',

@@ -8,8 +8,13 @@ export const therapy = {
   addSession: 'Add session',
   empty: {
     title: 'No sessions yet',
-    hint: 'Drainage, manual therapy, exercise and nutrition all belong in your record.',
-    filteredHint: 'Sessions of this kind will appear here: {{kind}}.',
+    hint: {
+      all: 'Drainage, manual therapy, exercise and nutrition all belong in your record.',
+      mld: 'Add each lymphatic drainage appointment, including past ones.',
+      manual: 'Add each manual therapy appointment, including past ones.',
+      exercise: 'A walk, a swim or a bike ride counts, however short.',
+      nutrition: 'Nutrition counselling and courses belong here.',
+    },
   },
   editor: {
     newTitle: 'New session',

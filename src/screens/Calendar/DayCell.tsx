@@ -45,13 +45,9 @@ export function DayCell({ date: gridDate }: { date?: DateData }) {
     hasSession && t('calendar.hasSession'),
   ];
 
+  // The surface lies behind the button, because iOS draws the pressed state below a button's children.
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      disabled={isDisabled}
-      onPress={() => navigation.navigate('DayDetail', { date })}
-      style={styles.cell}
-    >
+    <View style={styles.cell}>
       <View
         style={[
           styles.surface,
@@ -61,16 +57,24 @@ export function DayCell({ date: gridDate }: { date?: DateData }) {
         ]}
       />
       {isToday && <View style={status === 'notLogged' ? [styles.surface, styles.todayOutline] : styles.todayRing} />}
-      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.3}>
-        {index + 1}
-      </AppText>
-      {hasSession && <View style={[styles.sessionDot, { backgroundColor: getContentColor(theme, color) }]} />}
-    </Touchable>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        disabled={isDisabled}
+        onPress={() => navigation.navigate('DayDetail', { date })}
+        style={styles.button}
+      >
+        <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.3}>
+          {index + 1}
+        </AppText>
+        {hasSession && <View style={[styles.sessionDot, { backgroundColor: getContentColor(theme, color) }]} />}
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', height: SIZES.touchTarget },
+  cell: { alignSelf: 'stretch' },
+  button: { alignItems: 'center', justifyContent: 'center', height: SIZES.touchTarget, borderRadius: RADII.control },
   surface: { position: 'absolute', top: 0, bottom: 0, left: 2, right: 2, borderRadius: RADII.control },
   worn: { backgroundColor: tones.green.fill },
   notWorn: { borderWidth: 1.5, borderColor: tones.amber.fill, backgroundColor: tones.amber.tint },
@@ -80,11 +84,11 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   todayOutline: { borderWidth: 2, borderColor: tones.accent.foreground },
   todayRing: {
     position: 'absolute',
-    top: 3,
-    bottom: 3,
-    left: 5,
-    right: 5,
-    borderRadius: RADII.control - 3,
+    top: 2,
+    bottom: 2,
+    left: 4,
+    right: 4,
+    borderRadius: RADII.control - 2,
     borderWidth: 2,
     borderColor: colors.text,
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -11,6 +12,7 @@ import {
   SessionCard,
   StackHeader,
 } from '../../components';
+import { SPACING } from '../../constants/theme';
 import { deleteDayEntry, findOnDate, getSessionUnits, selectOnDate, type DayEntry } from '../../diary';
 import { useCommitDiary, useConfirmation, useDiary, useFormatter, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -86,8 +88,11 @@ export function DayDetail({ route }: ScreenProps<'DayDetail'>) {
           variant="destructive"
           icon="trash-can-outline"
           onPress={() => deleteEntry(entry)}
+          style={styles.deleteButton}
         />
       )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ deleteButton: { marginTop: SPACING.large } });

@@ -1,11 +1,10 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Chip } from '../../components';
+import { AppText, Card, TherapyKindGrid } from '../../components';
 import { MAX_COUNTS } from '../../constants/limits';
-import { createSessionDraft, THERAPY_KINDS, type LocalDate, type TherapyKind } from '../../diary';
+import { createSessionDraft, type LocalDate, type TherapyKind } from '../../diary';
 import { toSessionValues } from '../../forms';
-import { useDiary, useIsLargeText, useToast } from '../../hooks';
+import { useDiary, useToast } from '../../hooks';
 import { createId } from '../../utils/createId';
 import type { DayLogSectionProps } from './dayLogSchema';
 import { SessionFields } from './SessionFields';
@@ -14,7 +13,6 @@ export function TherapyCard({ control, date }: DayLogSectionProps & { date: Loca
   const { t } = useTranslation();
   const diary = useDiary();
   const toast = useToast();
-  const isLargeText = useIsLargeText();
   const { fields, append, remove } = useFieldArray({ control, name: 'sessions' });
   const sessionLinks = useWatch({
     control,
@@ -40,24 +38,13 @@ export function TherapyCard({ control, date }: DayLogSectionProps & { date: Loca
       {fields.map(({ id, kind }, index) => (
         <SessionFields key={id} control={control} index={index} kind={kind} date={date} onRemove={remove} />
       ))}
-      <View style={styles.chips}>
-        {THERAPY_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            icon="plus"
-            label={t(`record.therapyKindShort.${kind}`)}
-            accessibilityLabel={t('quickLog.therapy.add', { kind: t(`record.therapyKindShort.${kind}`) })}
-            onPress={() => addSession(kind)}
-            style={[styles.chip, !isLargeText && styles.halfWidth]}
-          />
-        ))}
-      </View>
+      <TherapyKindGrid
+        getChipProps={(kind) => ({
+          icon: 'plus',
+          accessibilityLabel: t('quickLog.therapy.add', { kind: t(`record.therapyKindShort.${kind}`) }),
+          onPress: () => addSession(kind),
+        })}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: { flexGrow: 1 },
-  halfWidth: { minWidth: '40%' },
-});

@@ -34,7 +34,7 @@ export function useSaveDayLog(): (log: DayLog) => Promise<boolean> {
     ];
     const message = t('quickLog.saved.message', {
       date: formatRecentDate(log.date, today),
-      details: details.filter(Boolean).join(' · '),
+      details: details.filter(Boolean).join(', '),
     });
     const context = { newEntryId, cycleTracking, savedAt: toTimestamp(clock.getNow()) };
     return commitDiary((diary) => saveDayLog(diary, log, context), message);

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, DateField, PrescriptionField, SheetScreen, TextField } from '../../components';
-import { createSessionDraft, findById, saveTherapySession } from '../../diary';
+import { createSessionDraft, saveTherapySession } from '../../diary';
 import { toSessionValues, useSchemaForm } from '../../forms';
-import { useCommitDiary, useDeleteSession, useDiary, useDiscardGuard, useToday } from '../../hooks';
+import { useCommitDiary, useDeleteSession, useDiary, useDiscardGuard, useRetainedRecord, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
 import { createEditorSchema } from './editorSchema';
@@ -17,7 +17,7 @@ export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'
   const today = useToday();
   const commitDiary = useCommitDiary();
   const deleteSession = useDeleteSession();
-  const [stored] = useState(() => findById(diary.therapySessions, params?.sessionId ?? null));
+  const stored = useRetainedRecord(diary.therapySessions, params?.sessionId);
   const [initialValues] = useState(() => {
     const date = stored?.date ?? params?.date ?? today;
     const session = stored ?? createSessionDraft(diary, { id: createId(), date, kind: params?.kind ?? 'mld' });

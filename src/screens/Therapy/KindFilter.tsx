@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../components';
@@ -17,17 +17,24 @@ interface KindFilterProps {
 export function KindFilter({ kind, onChange }: KindFilterProps) {
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
+  const chipOffsets = useRef(new Map<TherapyKind | undefined, number>());
 
   // A filter that arrives with the route can lie beyond the screen's edge.
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent) {
-    scrollView.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN), animated: false });
+  const scrollToSelectedChip = useCallback(() => {
+    scrollView.current?.scrollTo({ x: Math.max(0, (chipOffsets.current.get(kind) ?? 0) - SCROLL_MARGIN) });
+  }, [kind]);
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
+
+  function handleChipLayout(option: TherapyKind | undefined, { nativeEvent }: LayoutChangeEvent) {
+    chipOffsets.current.set(option, nativeEvent.layout.x);
+    scrollToSelectedChip();
   }
 
   return (
     <ScrollView ref={scrollView} horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
       <View role="radiogroup" aria-label={t('therapy.filter')} style={styles.chips}>
         {[undefined, ...THERAPY_KINDS].map((option) => (
-          <View key={option ?? 'all'} onLayout={option === kind ? scrollToChip : undefined}>
+          <View key={option ?? 'all'} onLayout={(event) => handleChipLayout(option, event)}>
             <Chip
               role="radio"
               label={option ? t(`record.therapyKindShort.${option}`) : t('therapy.allKinds')}

@@ -54,11 +54,7 @@ export function Therapy({ route }: ScreenProps<'Therapy'>) {
           <EmptyState
             {...THERAPY_KIND_ICONS[kind ?? 'mld']}
             title={t('therapy.empty.title')}
-            hint={
-              kind
-                ? t('therapy.empty.filteredHint', { kind: t(`record.therapyKind.${kind}`) })
-                : t('therapy.empty.hint')
-            }
+            hint={t(`therapy.empty.hint.${kind ?? 'all'}`)}
           >
             <Button label={t('therapy.addSession')} icon="plus" onPress={addSession} />
           </EmptyState>
