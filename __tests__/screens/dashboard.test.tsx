@@ -87,7 +87,7 @@ describe('traffic lights', () => {
       therapySessions: [createSession('2027-03-02'), createSession('2027-03-09')],
     });
 
-    expect(getButton('Therapy: 0.5 a week, Almost')).toBeOnTheScreen();
+    expect(getButton('Therapy: 0.5 a week, Partly met')).toBeOnTheScreen();
   });
 
   test('the BMI rule uses the threshold of the profile', async () => {

@@ -34,7 +34,7 @@ export const checklist: typeof english = {
     },
   },
   weight: {
-    title: 'Gewichtsverlauf',
+    title: 'Gewicht im Verlauf',
     hint: 'Zwei Werte mit mindestens {{spanDays}} Tagen Abstand',
     nextHint: 'Mit einem Gewicht ab dem {{date}} ist dieser Schritt erledigt',
   },

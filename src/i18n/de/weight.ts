@@ -11,9 +11,9 @@ export const weight: typeof english = {
   empty: { title: 'Noch kein Gewicht', hint: 'Trage dein erstes Gewicht ein, um BMI und Verlauf zu sehen.' },
   noHeight: { message: 'Für deinen BMI fehlt noch deine Größe.', action: 'Größe eintragen' },
   metric: { label: 'Diagramm', weight: 'Gewicht', bmi: 'BMI' },
-  bmi: 'BMI {{value}}',
+  bmi: 'BMI\u00A0{{value}}',
   bmiStatus: { green: 'Unter Grenze', amber: 'Nahe Grenze', red: 'Grenze erreicht', grey: 'Unbekannt' },
-  threshold: 'Deine Grenze: BMI {{threshold}} · {{weight}}',
+  threshold: 'Deine Grenze: BMI\u00A0{{threshold}} · {{weight}}',
   change: {
     less: '{{amount}} weniger als am {{date}}',
     more: '{{amount}} mehr als am {{date}}',

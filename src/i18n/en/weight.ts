@@ -9,9 +9,9 @@ export const weight = {
   empty: { title: 'No weight yet', hint: 'Add your first weight to see your BMI and how it changes over time.' },
   noHeight: { message: 'Your BMI needs your height.', action: 'Add height' },
   metric: { label: 'Chart', weight: 'Weight', bmi: 'BMI' },
-  bmi: 'BMI {{value}}',
+  bmi: 'BMI\u00A0{{value}}',
   bmiStatus: { green: 'Below limit', amber: 'Near limit', red: 'Limit reached', grey: 'Not known' },
-  threshold: 'Your limit: BMI {{threshold}} · {{weight}}',
+  threshold: 'Your limit: BMI\u00A0{{threshold}} · {{weight}}',
   change: {
     less: '{{amount}} less than on {{date}}',
     more: '{{amount}} more than on {{date}}',

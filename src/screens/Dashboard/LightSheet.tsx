@@ -4,6 +4,7 @@ import { AppText, BottomSheet, Button, LightPill } from '../../components';
 import { RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks';
 import { RATED_STATUSES, type LightDescription } from './useLightDescriptions';
+import { ValueWithUnit } from './ValueWithUnit';
 
 /** Explains the rule of one traffic light, and leads to the screen that holds its records. */
 export function LightSheet({ light, onClose }: { light: LightDescription; onClose: () => void }) {
@@ -23,7 +24,7 @@ export function LightSheet({ light, onClose }: { light: LightDescription; onClos
     >
       <View style={styles.reading}>
         <View accessible style={styles.row}>
-          <AppText variant="title">{light.value}</AppText>
+          <ValueWithUnit variant="title" value={light.value} unit={light.unit} />
           <LightPill status={light.status} label={light.statusLabels[light.status]} />
         </View>
         <AppText variant="secondary">{light.basis}</AppText>

@@ -6,6 +6,7 @@ import { AppText, Card, getReadinessStage, Icon, Pill, READINESS_TONES, Readines
 import { SPACING } from '../../constants/theme';
 import { calculateReadiness, calculateStreak, CHECKLIST_ITEMS } from '../../diary';
 import { createThemedStyles, useDiary, useFormatter, useIsLargeText, useToday } from '../../hooks';
+import { ValueWithUnit } from './ValueWithUnit';
 
 const STAGE_ICONS = { starting: 'sprout', advanced: 'leaf', complete: 'check-decagram' } as const;
 const MAX_RING_SIZE = 108;
@@ -43,7 +44,7 @@ export function ReadinessCard() {
         <View style={[styles.texts, !isLargeText && styles.flexible]}>
           <Pill tone={READINESS_TONES[stage]} icon={STAGE_ICONS[stage]} label={t(`dashboard.readiness.${stage}`)} />
           <AppText variant="section">{t('dashboard.readiness.title')}</AppText>
-          <View style={styles.link}>
+          <View style={styles.inline}>
             <AppText variant="secondary" style={styles.shrinkable}>
               {t('dashboard.readiness.steps', { completeCount: completeItemCount, total: CHECKLIST_ITEMS.length })}
             </AppText>
@@ -55,7 +56,7 @@ export function ReadinessCard() {
       <View style={[styles.figures, !isLargeText && styles.row]}>
         <Figure
           value={formatCount(documentedDays.count)}
-          suffix={
+          unit={
             documentedDays.state === 'complete'
               ? t('dashboard.readiness.dayUnit', { count: documentedDays.count })
               : t('dashboard.readiness.ofTarget', { target: documentedDays.target })
@@ -65,7 +66,7 @@ export function ReadinessCard() {
         <Figure
           icon={<Icon name="fire" color={streak > 0 ? 'orange' : 'secondaryText'} />}
           value={formatCount(streak)}
-          suffix={t('dashboard.readiness.dayUnit', { count: streak })}
+          unit={t('dashboard.readiness.dayUnit', { count: streak })}
           label={t('dashboard.readiness.streak')}
         />
       </View>
@@ -76,20 +77,17 @@ export function ReadinessCard() {
 interface FigureProps {
   icon?: ReactNode;
   value: string;
-  suffix: string;
+  unit: string;
   label: string;
 }
 
-function Figure({ icon, value, suffix, label }: FigureProps) {
+function Figure({ icon, value, unit, label }: FigureProps) {
   const styles = useStyles();
   return (
     <View style={!useIsLargeText() && styles.flexible}>
-      <View style={styles.link}>
+      <View style={styles.inline}>
         {icon}
-        <AppText variant="figure" style={styles.shrinkable}>
-          {value}
-          <AppText variant="secondary" style={styles.suffix}>{` ${suffix}`}</AppText>
-        </AppText>
+        <ValueWithUnit variant="figure" value={value} unit={unit} />
       </View>
       <AppText variant="caption">{label}</AppText>
     </View>
@@ -100,9 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   stackedSummary: { flexDirection: 'column-reverse', gap: SPACING.gap },
   texts: { gap: 6 },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   figures: { gap: SPACING.gap, paddingTop: SPACING.gap, borderTopWidth: 1, borderTopColor: colors.track },
-  suffix: { letterSpacing: 0 },
   row: { flexDirection: 'row' },
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },

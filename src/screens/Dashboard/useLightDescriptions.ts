@@ -29,6 +29,7 @@ export interface LightDescription {
   status: LightStatus;
   statusLabels: Record<LightStatus, string>;
   value: string;
+  unit?: string;
   /** The records behind `value`. */
   basis: string;
   /** The range of values that each colour covers. */
@@ -56,14 +57,20 @@ export function useLightDescriptions(): LightDescription[] {
   }
 
   function describeCompression({ status, wornDayCount, dayCount }: CompressionLight): LightDescription {
-    const counts = { wornDayCount, count: dayCount };
+    const texts =
+      dayCount === 0
+        ? t('dashboard.lights.compression.missing', { returnObjects: true })
+        : {
+            value: t('dashboard.lights.compression.value', { wornDayCount, dayCount }),
+            unit: t('dashboard.lights.compression.unit', { count: dayCount }),
+            basis: t('dashboard.lights.compression.basis'),
+          };
     return {
       kind: 'compression',
       icon: 'shield-check-outline',
       status,
       statusLabels,
-      value: dayCount > 0 ? t('dashboard.lights.compression.value', counts) : t('dashboard.lights.compression.none'),
-      basis: t(dayCount > 0 ? 'dashboard.lights.compression.basis' : 'dashboard.lights.compression.noneBasis'),
+      ...texts,
       ranges: describeRanges('percentOfDays', COMPRESSION_PERCENT_THRESHOLDS),
       openScreen: openCalendar,
     };
@@ -100,17 +107,14 @@ export function useLightDescriptions(): LightDescription[] {
   function describeSessions(light: SessionLight, thresholds: LightThresholds) {
     const { status, sessionCount, sessionsPerWeek, weekCount, isGettingStarted } = light;
     const sessions = t('common.sessions', { count: sessionCount });
-    return {
-      status,
-      statusLabels,
-      value: isGettingStarted
-        ? sessions
-        : t('dashboard.lights.perWeek.value', { value: formatDecimal(sessionsPerWeek, 1) }),
-      basis: isGettingStarted
-        ? t('dashboard.lights.firstWeekBasis')
-        : t('dashboard.lights.sessionBasis', { sessions, count: weekCount }),
-      ranges: describeRanges('perWeek', thresholds),
-    };
+    const texts = isGettingStarted
+      ? { value: sessions, basis: t('dashboard.lights.firstWeekBasis') }
+      : {
+          value: formatDecimal(sessionsPerWeek, 1),
+          unit: t('dashboard.lights.perWeek.unit'),
+          basis: t('dashboard.lights.sessionBasis', { sessions, count: weekCount }),
+        };
+    return { status, statusLabels, ...texts, ranges: describeRanges('perWeek', thresholds) };
   }
 
   return [

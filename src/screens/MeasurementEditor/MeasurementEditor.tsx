@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, DateField, Field, SheetScreen, TextField } from '../../components';
 import { RANGES } from '../../constants/limits';
-import { findById, findConflictingMeasurement, MEASUREMENT_SITES, saveMeasurement } from '../../diary';
+import { findConflictingMeasurement, MEASUREMENT_SITES, saveMeasurement } from '../../diary';
 import { createDecimalField, createPastDateField, useSchemaForm } from '../../forms';
 import {
   useBodyFormatter,
@@ -13,6 +13,7 @@ import {
   useDiscardGuard,
   useFormatter,
   useReadingConfirmations,
+  useRetainedRecord,
   useToday,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,7 +30,7 @@ export function MeasurementEditor({ route: { params } }: ScreenProps<'Measuremen
   const deleteMeasurement = useDeleteMeasurement();
   const diary = useDiary();
   const today = useToday();
-  const [storedMeasurement] = useState(() => findById(diary.measurements, params?.measurementId ?? null));
+  const storedMeasurement = useRetainedRecord(diary.measurements, params?.measurementId);
   const [id] = useState(() => storedMeasurement?.id ?? createId());
 
   const { control, handleSubmit, formState } = useSchemaForm(

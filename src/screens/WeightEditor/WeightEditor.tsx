@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, DateField, SheetScreen, TextField } from '../../components';
 import { RANGES } from '../../constants/limits';
-import { findById, findConflictingWeightEntry, saveWeightEntry } from '../../diary';
+import { findConflictingWeightEntry, saveWeightEntry } from '../../diary';
 import { createDecimalField, createPastDateField, useSchemaForm } from '../../forms';
 import {
   useBodyFormatter,
@@ -12,6 +12,7 @@ import {
   useDiscardGuard,
   useFormatter,
   useReadingConfirmations,
+  useRetainedRecord,
   useToday,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,7 +28,7 @@ export function WeightEditor({ route }: ScreenProps<'WeightEditor'>) {
   const deleteWeight = useDeleteWeight();
   const diary = useDiary();
   const today = useToday();
-  const [storedEntry] = useState(() => findById(diary.weightEntries, route.params?.weightId ?? null));
+  const storedEntry = useRetainedRecord(diary.weightEntries, route.params?.weightId);
   const [id] = useState(() => storedEntry?.id ?? createId());
 
   const { control, handleSubmit, formState } = useSchemaForm(
