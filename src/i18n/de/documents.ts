@@ -61,7 +61,7 @@ export const documents: typeof english = {
   missing: {
     label: 'Datei fehlt',
     title: 'Die Datei fehlt',
-    hint: 'Die Angaben sind da, aber die Datei ist nicht auf diesem Handy. Das kann nach einem Handywechsel passieren. Hänge sie erneut an:',
+    hint: 'Sie ist nicht auf diesem Handy, etwa nach einem Wechsel. Du kannst sie erneut anhängen.',
     attach: 'Datei erneut anhängen',
     attached: 'Datei angehängt',
   },

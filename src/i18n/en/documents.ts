@@ -56,7 +56,7 @@ export const documents = {
   missing: {
     label: 'File missing',
     title: 'The file is missing',
-    hint: 'The details are here, but the file is not on this phone. This can happen after a phone change. Attach it again:',
+    hint: 'It is not on this phone, perhaps after a phone change. You can attach it again.',
     attach: 'Attach file again',
     attached: 'File attached',
   },

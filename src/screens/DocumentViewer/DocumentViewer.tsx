@@ -94,7 +94,7 @@ function MissingFile({ documentId }: { documentId: string }) {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.gutter },
+  message: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter, paddingTop: 0 },
   footer: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   flexible: { flex: 1 },

@@ -16,6 +16,9 @@ import { useFormatter, useIsFileMissing, useIsLargeText, useIsPremium, useStored
 import { DocumentMenu } from './DocumentMenu';
 import { useDocumentActions } from './useDocumentActions';
 
+/** Keeps a word such as "Lymphdrainage" on one line beside the menu button. */
+const MAX_FONT_SCALE = 1.7;
+
 interface DocumentCardProps {
   record: DiaryDocument;
   /** The prescription that refers to this document. */
@@ -40,10 +43,10 @@ export const DocumentCard = memo(function DocumentCardContent({ record, prescrip
           <Touchable onPress={actions.openDocument} style={styles.summary}>
             {!isLargeText && <DocumentThumbnail path={path} mimeType={mimeType} isMissing={isFileMissing} />}
             <View style={styles.texts}>
-              <AppText variant="bodyStrong" numberOfLines={3}>
+              <AppText variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {title}
               </AppText>
-              <AppText variant="secondary">
+              <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {formatDate(documentDate, 'long')} ·{'\u00a0'}
                 {t(mimeType === 'application/pdf' ? 'documents.types.pdf' : 'documents.types.image')}
               </AppText>
