@@ -1,5 +1,6 @@
 // The preview's entry point. It hands the app a stand-in for everything native.
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { FILES_DIRECTORY } from '../../src/diary';
 import type { Services } from '../../src/services';
@@ -15,6 +16,9 @@ import { DateTimeDialog } from './DateTimeDialog';
 import { emulateFontScale } from './fontScale';
 import { createIndexedDbStore } from './indexedDbStore';
 import { getPreviewNow, previewOutcomes, previewSettings } from './settings';
+
+// The default on a phone. Without it, an inactive tab keeps its controls focusable.
+enableScreens();
 
 const stores: BackingStores = {
   values: createIndexedDbStore('preview.values'),
