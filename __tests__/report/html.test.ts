@@ -67,6 +67,12 @@ describe('the summary page', () => {
     expect(renderText({ weightEntries: [createWeightEntry(TODAY, 95.2)] })).toContain('latest BMI 34.96');
   });
 
+  test('keeps the two decimals of a typed weight', () => {
+    expect(renderText({ weightEntries: [createWeightEntry(TODAY, 93.55)] }, { layout: 'onePage' })).toContain(
+      '93.55 kg',
+    );
+  });
+
   test('draws the profile’s threshold', () => {
     const tables = { profile: { bmiThreshold: 32 }, weightEntries: [createWeightEntry(TODAY, 90)] };
     expect(renderText(tables)).toContain('Threshold 32');
@@ -79,7 +85,7 @@ describe('the summary page', () => {
 
   test('gives the waist-to-height ratio', () => {
     const measurements = [createMeasurement(TODAY, 'waist', 81)];
-    expect(renderText({ measurements })).toContain('Waist: 81 cm (17 Mar 2027). Waist-to-height ratio: 0.49.');
+    expect(renderText({ measurements })).toContain('Waist: 81.0 cm (17 Mar 2027). Waist-to-height ratio: 0.49.');
   });
 
   test('uses a decimal comma in German on an English phone', () => {

@@ -1,9 +1,13 @@
 import { createFakeStorage, createMemoryStores } from '../../dev/fakes/storage';
 import { LOCALES } from '../../dev/fakes/locales';
 import { createOutcomeStore } from '../../dev/fakes/outcomes';
+import { drawGarmentLabel } from '../../dev/sampleDiary/images';
 import { createReportPdf } from '../../src/report';
 import { createDayEntries, createDiary, createDocument } from '../support/records';
 import { createModel, createPdf, TODAY } from '../support/reports';
+
+const GREY_JPEG =
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAFA3PEY8MlBGQUZaVVBfeMiCeG5uePWvuZHI////////////////////////////////////////////////////wAALCAAQAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AD//Z';
 
 async function createReport({ content, mimeType = 'application/pdf', fullName = null, onProgress = jest.fn() } = {}) {
   const { fileSystem } = createFakeStorage(createMemoryStores(), createOutcomeStore());
@@ -55,8 +59,18 @@ test.each([
   expect((await createReport({ content })).attachment).toMatchObject({ pageCount: 0, problem: 'damaged' });
 });
 
-test.each(['image/jpeg', 'image/png'])('an unreadable %s is reported as damaged', async (mimeType) => {
-  expect((await createReport({ content: btoa('not an image'), mimeType })).attachment.problem).toBe('damaged');
+describe.each([
+  ['image/jpeg', GREY_JPEG],
+  ['image/png', drawGarmentLabel()],
+])('an %s', (mimeType, content) => {
+  test('is attached as one page', async () => {
+    expect((await createReport({ content, mimeType })).attachment).toMatchObject({ pageCount: 1, problem: null });
+  });
+
+  test('that is truncated is reported as damaged', async () => {
+    const truncatedContent = editBytes(content, (bytes) => bytes.slice(0, -20));
+    expect((await createReport({ content: truncatedContent, mimeType })).attachment.problem).toBe('damaged');
+  });
 });
 
 test.each([

@@ -32,7 +32,7 @@ export async function printReport({ diary, files = {}, today, options, transform
       return path;
     },
   };
-  const deviceSettings = { getLocale: () => LOCALES['en-GB'], openAppSettings: () => Promise.resolve() };
+  const deviceSettings = { getLocale: () => LOCALES['en-GB'] };
   const model = createReportModel(diary, today, { ...createDefaultReportOptions(diary, today, 'en'), ...options });
   const { file } = await createReportPdf(model, { deviceSettings, fileSystem, pdfPrinter }, () => undefined);
   return Buffer.from(await fileSystem.readFile(file.path, 'base64'), 'base64');

@@ -7,12 +7,12 @@ import { renderRecordTable } from './recordTable';
 /** The summary page has this many lines for attachments. */
 const MAX_SUMMARY_LINE_COUNT = 5;
 
+const countProblems = (attachments: Attachment[]) => countMatches(attachments, ({ problem }) => problem !== null);
+
 /** An attachment with a problem takes a second line. */
 function fitsSummary(attachments: Attachment[]): boolean {
   return attachments.length + countProblems(attachments) <= MAX_SUMMARY_LINE_COUNT;
 }
-
-const countProblems = (attachments: Attachment[]) => countMatches(attachments, ({ problem }) => problem !== null);
 
 function renderSummaryLines({ t, formatDate }: ReportContext, attachments: Attachment[]): Content {
   if (attachments.length === 0) {

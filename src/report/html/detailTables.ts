@@ -8,7 +8,7 @@ import {
 } from '../../diary';
 import type { ReportContext } from '../context';
 import type { Content } from './markup';
-import { formatBmi, NO_VALUE } from './phrases';
+import { formatBmi, NO_VALUE, formatReading } from './phrases';
 import { renderRecordTable } from './recordTable';
 
 function renderDayCounts(context: ReportContext, title: string, header: string, counts: DayCount<string>[]): Content {
@@ -77,7 +77,7 @@ export function renderMeasurementTable(context: ReportContext): Content {
       const measurementsOnDate = selectOnDate(measurements, date);
       const values = MEASUREMENT_SITES.map((site) => {
         const measurement = measurementsOnDate.find((candidate) => candidate.site === site);
-        return measurement ? formatDecimal(measurement.circumferenceCm, 1) : NO_VALUE;
+        return measurement ? formatReading(measurement.circumferenceCm, formatDecimal) : NO_VALUE;
       });
       return { cells: [formatDate(date, 'medium'), ...values] };
     }),
@@ -94,7 +94,11 @@ export function renderWeightTable(context: ReportContext): Content {
       { header: t('reportDocument.columns.bmi'), width: 30, isNumeric: true },
     ],
     rows: weightEntries.map(({ date, weightKg }) => ({
-      cells: [formatDate(date, 'medium'), formatDecimal(weightKg, 1), formatBmi(context, weightKg) ?? NO_VALUE],
+      cells: [
+        formatDate(date, 'medium'),
+        formatReading(weightKg, formatDecimal),
+        formatBmi(context, weightKg) ?? NO_VALUE,
+      ],
     })),
   });
 }

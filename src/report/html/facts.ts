@@ -1,7 +1,7 @@
 import { calculateWaistToHeightRatio, findLatest } from '../../diary';
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
-import { formatGarment, joinParts } from './phrases';
+import { formatGarment, joinParts, formatReading } from './phrases';
 
 function describeLongestGap({ t, summary: { longestGap }, formatDate }: ReportContext): string {
   if (!longestGap) {
@@ -20,7 +20,7 @@ function describeWaist({ t, diary, measurements, formatDate, formatDecimal }: Re
   }
   const { heightCm } = diary.profile;
   const ratio = heightCm && formatDecimal(calculateWaistToHeightRatio(waist.circumferenceCm, heightCm), 2);
-  const values = { waist: formatDecimal(waist.circumferenceCm), date: formatDate(waist.date, 'medium') };
+  const values = { waist: formatReading(waist.circumferenceCm, formatDecimal), date: formatDate(waist.date, 'medium') };
   return joinParts(
     [t('reportDocument.facts.waist', values), !!ratio && t('reportDocument.facts.waistRatio', { ratio })],
     ' ',
@@ -37,7 +37,9 @@ export function renderFacts(context: ReportContext): Markup {
     describeLongestGap(context),
     garment && t('reportDocument.facts.garment', { garment }),
     sixMonthWeightChange &&
-      t('reportDocument.facts.sixMonthWeight', { difference: formatDifference(sixMonthWeightChange.differenceKg, 1) }),
+      t('reportDocument.facts.sixMonthWeight', {
+        difference: formatReading(sixMonthWeightChange.differenceKg, formatDifference),
+      }),
     describeWaist(context),
   ];
   return markup`<div class="half"><h2>${t('reportDocument.facts.title')}</h2>${facts.map((fact) => fact && markup`<p>${fact}</p>`)}</div>`;

@@ -1,6 +1,6 @@
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
-import { formatBmi, formatMean, NO_VALUE } from './phrases';
+import { formatBmi, formatMean, NO_VALUE, formatReading } from './phrases';
 
 function renderTile(value: string, captions: (string | null | false)[]): Markup {
   const lines = captions.map((caption) => caption && markup`<p class="secondary">${caption}</p>`);
@@ -13,15 +13,15 @@ function renderWeightTile(context: ReportContext): Markup {
     return renderTile(NO_VALUE, [t('reportDocument.keyFigures.noWeight')]);
   }
   const { changeKg } = summary.weight;
-  const first = formatDecimal(summary.weight.first.weightKg, 1);
-  const last = formatDecimal(summary.weight.last.weightKg, 1);
+  const first = formatReading(summary.weight.first.weightKg, formatDecimal);
+  const last = formatReading(summary.weight.last.weightKg, formatDecimal);
   const bmi = formatBmi(context, summary.weight.last.weightKg);
   const bmiCaption = bmi && t('reportDocument.keyFigures.latestBmi', { bmi });
   if (changeKg === null) {
     const date = formatDate(summary.weight.last.date, 'medium');
     return renderTile(`${last} kg`, [t('reportDocument.keyFigures.singleWeight', { date }), bmiCaption]);
   }
-  return renderTile(`${formatDifference(changeKg, 1)} kg`, [
+  return renderTile(`${formatReading(changeKg, formatDifference)} kg`, [
     t('reportDocument.keyFigures.weightRange', { first, last }),
     bmiCaption,
   ]);

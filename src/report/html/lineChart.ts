@@ -6,9 +6,10 @@ import { COLORS } from './styles';
 
 const WIDTH = 334;
 const PLOT_INSETS = { left: 26, right: 4, top: 12, bottom: 18 };
-const DATE_LABEL_ANCHORS = ['start', 'middle', 'end'];
 /** More points than this have no markers. */
 const MAX_MARKER_COUNT = 45;
+/** Longer periods are labelled with months and years. */
+const MAX_DAY_LABEL_DAY_COUNT = 300;
 
 export interface ChartPoint {
   dayIndex: number;
@@ -27,12 +28,17 @@ type Scale = (value: number) => number;
 
 function drawDateLabels({ formatDate }: ReportContext, range: DateRange, scaleX: Scale, y: number): Markup[] {
   const [startIndex, endIndex] = [toDayIndex(range.start), toDayIndex(range.end)];
-  const dayIndexes = [...new Set([startIndex, Math.round((startIndex + endIndex) / 2), endIndex])];
-  const style = countDaysInRange(range) > 300 ? 'monthYearShort' : 'dayMonthShort';
-  return dayIndexes.map((dayIndex, index) => {
-    const anchor = DATE_LABEL_ANCHORS[dayIndex === endIndex && index > 0 ? 2 : index] ?? 'end';
-    return markup`<text x="${scaleX(dayIndex)}" y="${y}" text-anchor="${anchor}">${formatDate(fromDayIndex(dayIndex), style)}</text>`;
-  });
+  // A map, so that a period of one or two days has no label twice.
+  const anchorsByDayIndex = new Map([
+    [Math.round((startIndex + endIndex) / 2), 'middle'],
+    [startIndex, 'start'],
+    [endIndex, 'end'],
+  ]);
+  const style = countDaysInRange(range) > MAX_DAY_LABEL_DAY_COUNT ? 'monthYearShort' : 'dayMonthShort';
+  return [...anchorsByDayIndex].map(
+    ([dayIndex, anchor]) =>
+      markup`<text x="${scaleX(dayIndex)}" y="${y}" text-anchor="${anchor}">${formatDate(fromDayIndex(dayIndex), style)}</text>`,
+  );
 }
 
 function drawSeries(points: ChartPoint[], scaleX: Scale, scaleY: Scale): Markup {

@@ -1,5 +1,6 @@
 // Text that several parts of the report share.
 import { assessBmi, type CompressionClass, type GarmentType } from '../../diary';
+import type { Formatter } from '../../i18n';
 import type { ReportContext } from '../context';
 
 /** Stands for a value that was not recorded. */
@@ -12,6 +13,11 @@ export function joinParts(parts: (string | null | false)[], separator = ', '): s
 
 export function formatMean({ formatDecimal }: ReportContext, mean: number | null): string {
   return mean === null ? NO_VALUE : formatDecimal(mean, 1);
+}
+
+/** A weight or circumference keeps its typed decimals and has at least one, as on the screens. */
+export function formatReading(value: number, format: Formatter['formatDecimal']): string {
+  return format(value, Number.isInteger(value) ? 1 : undefined);
 }
 
 /** Returns null when the profile has no height. */

@@ -12,9 +12,9 @@ import { joinParts, NO_VALUE } from './phrases';
 import { COLORS } from './styles';
 
 /** Six arcs around a check. */
-const APP_MARK = markup`<svg width="38" height="38" viewBox="0 0 48 48" fill="none" stroke-width="4" stroke-linecap="round" stroke-linejoin="round">
-  <circle cx="24" cy="24" r="21" stroke="${COLORS.accent}" stroke-dasharray="14 7.99" transform="rotate(-79 24 24)"/>
-  <path d="M15 25l6 6 12-13" stroke="${COLORS.worn}"/>
+const APP_MARK = markup`<svg width="38" height="38" viewBox="0 0 100 100" fill="none" stroke-linecap="round" stroke-linejoin="round">
+  <circle cx="50" cy="50" r="44" stroke="${COLORS.accent}" stroke-width="11" stroke-dasharray="26.72 19.36" stroke-dashoffset="13.36"/>
+  <path d="M33 52L45 64L69 38" stroke="${COLORS.worn}" stroke-width="10"/>
 </svg>`;
 
 function renderHeader({ t, summary, formatDate }: ReportContext): Markup {

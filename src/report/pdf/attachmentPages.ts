@@ -8,6 +8,19 @@ const IMAGE_MARGIN_POINTS = 36;
 /** pdf-lib has no error class for a file that needs a password. */
 const PASSWORD_ERROR_MESSAGE = 'NEEDS PASSWORD';
 
+/** JPEG's end-of-image marker and PNG's last chunk type, as Latin-1. */
+const IMAGE_END_MARKERS = { 'image/jpeg': '\xFF\xD9', 'image/png': 'IEND' };
+const IMAGE_TAIL_BYTES = 1024;
+
+type ImageType = keyof typeof IMAGE_END_MARKERS;
+
+/** pdf-lib reads only a JPEG's header, so it would embed a truncated file without an error. */
+function assertImageComplete(bytes: Uint8Array, mimeType: ImageType): void {
+  if (!String.fromCharCode(...bytes.subarray(-IMAGE_TAIL_BYTES)).includes(IMAGE_END_MARKERS[mimeType])) {
+    throw new Error(`The ${mimeType} file of ${bytes.length} bytes has no end marker`);
+  }
+}
+
 /** pdf-lib skips an object that it cannot parse, which would leave the page that refers to it blank. */
 function assertPagesComplete(source: PDFDocument): void {
   const { PDFArray, PDFName, PDFStream } = loadPdfLib();
@@ -34,9 +47,11 @@ export async function copyPdfPages(target: PDFDocument, base64: string): Promise
 }
 
 /** Images are stored upright, so the page only has to match their orientation. */
-async function createImagePage(target: PDFDocument, { mimeType }: DiaryDocument, base64: string): Promise<PDFPage> {
-  const { PageSizes, PDFPage: Page } = loadPdfLib();
-  const image = mimeType === 'image/png' ? await target.embedPng(base64) : await target.embedJpg(base64);
+async function createImagePage(target: PDFDocument, mimeType: ImageType, base64: string): Promise<PDFPage> {
+  const { decodeFromBase64, PageSizes, PDFPage: Page } = loadPdfLib();
+  const bytes = decodeFromBase64(base64);
+  assertImageComplete(bytes, mimeType);
+  const image = mimeType === 'image/png' ? await target.embedPng(bytes) : await target.embedJpg(bytes);
   const [shortEdge, longEdge] = PageSizes.A4;
   const [pageWidth, pageHeight] = image.width > image.height ? [longEdge, shortEdge] : [shortEdge, longEdge];
   const size = image.scaleToFit(pageWidth - 2 * IMAGE_MARGIN_POINTS, pageHeight - 2 * IMAGE_MARGIN_POINTS);
@@ -46,20 +61,22 @@ async function createImagePage(target: PDFDocument, { mimeType }: DiaryDocument,
   return page;
 }
 
-/** Returns either all pages of `document` or the problem that prevents attaching it. */
+/** Returns either all pages of a document or the problem that prevents attaching it. */
 export async function createAttachmentPages(
   target: PDFDocument,
-  document: DiaryDocument,
+  { filePath, mimeType }: DiaryDocument,
   fileSystem: FileSystem,
 ): Promise<{ pages: PDFPage[]; problem: AttachmentProblem | null }> {
-  const path = `${fileSystem.documentsDirectory}/${document.filePath}`;
+  const path = `${fileSystem.documentsDirectory}/${filePath}`;
   if (!(await fileSystem.exists(path))) {
     return { pages: [], problem: 'missing' };
   }
   try {
     const base64 = await fileSystem.readFile(path, 'base64');
-    const isPdf = document.mimeType === 'application/pdf';
-    const pages = isPdf ? await copyPdfPages(target, base64) : [await createImagePage(target, document, base64)];
+    const pages =
+      mimeType === 'application/pdf'
+        ? await copyPdfPages(target, base64)
+        : [await createImagePage(target, mimeType, base64)];
     return { pages, problem: null };
   } catch (error) {
     const needsPassword = error instanceof Error && error.message === PASSWORD_ERROR_MESSAGE;

@@ -1,5 +1,5 @@
 import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
-import type { ProgressListener, Services, SharedFile } from '../../services';
+import type { ProgressListener, SharedFile } from '../../services';
 import { discardPath } from '../../utils/temporaryFiles';
 import type { Attachment } from '../attachment';
 import { createReportContext, type ReportContext } from '../context';
@@ -8,13 +8,12 @@ import { loadPdfLib } from '../libraries';
 import type { ReportModel } from '../model';
 import { writeOutputFile } from '../outputFile';
 import { reportProgress } from '../progress';
+import type { PdfServices } from '../services';
 import { copyPdfPages, createAttachmentPages } from './attachmentPages';
 import { drawPageLabel } from './pageLabel';
 
 /** The progress at which each step begins. */
 const PROGRESS = { attachments: 0, html: 0.3, printing: 0.45, merging: 0.7, saving: 0.85 };
-
-type PdfServices = Pick<Services, 'deviceSettings' | 'fileSystem' | 'pdfPrinter'>;
 
 export interface ReportPdf {
   file: SharedFile;

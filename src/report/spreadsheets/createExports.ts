@@ -1,16 +1,15 @@
-import type { ProgressListener, Services, SharedFile } from '../../services';
+import type { ProgressListener, SharedFile } from '../../services';
 import { createReportContext, type ReportContext } from '../context';
 import type { ReportModel } from '../model';
 import { writeOutputFile } from '../outputFile';
 import { reportProgress } from '../progress';
+import type { ExportServices } from '../services';
 import { formatCsv } from './csv';
 import { TABLE_FACTORIES, type ExportTable } from './tables';
 import { createWorkbook } from './workbook';
 
 /** The progress at which the tables are complete and writing begins. */
 const WRITING_PROGRESS = 0.5;
-
-type ExportServices = Pick<Services, 'deviceSettings' | 'fileSystem'>;
 
 async function createTables(context: ReportContext, onProgress: ProgressListener): Promise<ExportTable[]> {
   const tables: ExportTable[] = [];
