@@ -13,6 +13,7 @@ async function openQuickLog({ page, t }: SceneContext) {
 }
 
 async function setPain({ page, t }: SceneContext, pain: number) {
+  // A trial click scrolls the slider into view.
   await page.getByRole('slider', { name: t('quickLog.pain.title') }).click({ trial: true });
   await tapPain(page, pain, t('quickLog.pain.title'));
 }

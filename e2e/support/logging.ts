@@ -6,6 +6,7 @@ const SLIDER_THUMB_SIZE = 28;
 export async function tapPain(page: Page, pain: number, sliderName = 'Pain'): Promise<void> {
   const slider = page.getByRole('slider', { name: sliderName });
   await expect(slider).toBeInViewport({ ratio: 1 });
+  // A trial click waits for the opening transition to end, and sends no event.
   await slider.click({ trial: true });
   const box = await slider.boundingBox();
   if (!box) {
