@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingTop: SPACING.small, paddingLeft: SPACING.gutter, paddingRight: SPACING.tiny },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADII.round, backgroundColor: colors.track },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, minWidth: 0, paddingVertical: 10 },
+  title: { flex: 1, minWidth: 0, marginVertical: 10 },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
   footer: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
