@@ -1,4 +1,4 @@
-// The origin lies on the figure's centre line. Except for the head and hair, a path describes one half of the figure.
+// The origin lies on the figure's centre line. Every path but the head and hair is one half, to be mirrored.
 import type { BodyZone } from '../../diary';
 
 export const FIGURE_WIDTH = 144;

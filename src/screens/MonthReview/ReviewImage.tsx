@@ -81,8 +81,11 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
       <View style={styles.sessions}>
         {THERAPY_KINDS.filter((kind) => sessionTotals[kind].count > 0).map((kind) => (
           <View key={kind} accessible style={styles.session}>
-            <IconCircle {...THERAPY_KIND_ICONS[kind]} size={28} />
-            <FixedText variant="label">{`${sessionTotals[kind].count}× ${t(`record.therapyKindShort.${kind}`)}`}</FixedText>
+            <View style={styles.sessionCount}>
+              <IconCircle {...THERAPY_KIND_ICONS[kind]} size={30} />
+              <FixedText variant="section">{`${sessionTotals[kind].count}×`}</FixedText>
+            </View>
+            <FixedText variant="caption">{t(`record.therapyKindShort.${kind}`)}</FixedText>
           </View>
         ))}
       </View>
@@ -111,6 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   figure: { flex: 1, alignItems: 'center' },
-  sessions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.small },
-  session: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.small },
+  sessions: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  session: { alignItems: 'center', gap: SPACING.tiny },
+  sessionCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 }));

@@ -27,9 +27,9 @@ export function FactorCard({ result, isStrongestLink }: FactorCardProps) {
 
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={[styles.header, !isLargeText && styles.row]}>
         {!isLargeText && <IconCircle icon={FACTOR_ICONS[result.factor]} tone={tone} size={32} />}
-        <AppText variant="bodyStrong" role="heading" style={styles.title}>
+        <AppText variant="bodyStrong" role="heading" style={!isLargeText && styles.title}>
           {t(`insights.triggers.${result.factor}.name`)}
         </AppText>
         {result.hasEnoughData && (
@@ -49,6 +49,7 @@ export function FactorCard({ result, isStrongestLink }: FactorCardProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
-  title: { flexGrow: 1, flexShrink: 1 },
+  header: { gap: SPACING.small },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 });
