@@ -3,7 +3,7 @@ import { expect, test } from './support/test';
 
 async function openAnalysis(page, name) {
   await page.getByRole('tab', { name: 'Insights' }).click();
-  await page.getByRole('button', { name: `${name}:` }).click();
+  await page.getByRole('button', { name }).click();
 }
 
 test('acceptance check 11: 9 linked sessions of 10 units make the follow-up prescription due', async ({

@@ -8,13 +8,13 @@ const dayEntries = createDayEntries('2027-03-16', 28, { painZones: ['knees'] });
 describe('for a free user', () => {
   it('shows seven locked cards', async () => {
     await openInsights({}, { premium: false });
-    expect(screen.getAllByRole('button', { name: /unlock with Premium/ })).toHaveLength(7);
+    expect(screen.getAllByRole('button', { name: /Premium/ })).toHaveLength(7);
   });
 
   it('draws the same cards whatever the diary holds', async () => {
     const listCardTexts = () =>
       screen
-        .getAllByRole('button', { name: /unlock with Premium/ })
+        .getAllByRole('button', { name: /Premium/ })
         .flatMap((card) => card.findAllByType('Text').map(({ children }) => children.join('')));
     await openInsights({}, { premium: false });
     const textsWithoutEntries = listCardTexts();
@@ -22,10 +22,11 @@ describe('for a free user', () => {
 
     await openInsights({ dayEntries }, { premium: false });
 
+    expect(textsWithoutEntries).toContain('Body map');
     expect(listCardTexts()).toEqual(textsWithoutEntries);
   });
 
-  it.each([/^Body map, unlock/, 'Report'])('opens the paywall from %s', async (name) => {
+  it.each([/Body map/, 'Report'])('opens the paywall from %s', async (name) => {
     await openInsights({}, { premium: false });
     await pressControl(name);
     expect(screen.getByRole('heading', { name: 'Semestra Premium' })).toBeOnTheScreen();

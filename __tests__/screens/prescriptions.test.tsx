@@ -55,7 +55,7 @@ describe('the tracker', () => {
 
   it('opens a linked session in its editor', async () => {
     await openTracker({ prescriptions: [prescription], therapySessions: [linkedSession] });
-    await pressControl('Unit 1, 9 February 2027');
+    await pressControl('Unit 1, 9 Feb');
     expect(screen.getByRole('heading', { name: 'Edit session' })).toBeOnTheScreen();
   });
 });

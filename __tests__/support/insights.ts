@@ -12,6 +12,6 @@ export async function openInsights(tables = {}, options = {}) {
 /** Opens the analysis whose card is titled `name`. */
 export async function openAnalysis(name, tables, options) {
   const app = await openInsights(tables, options);
-  await pressControl(new RegExp(`^${name}:`));
+  await pressControl(new RegExp(name));
   return app;
 }

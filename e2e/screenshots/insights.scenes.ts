@@ -17,7 +17,7 @@ export function createAnalysisSteps(analysis: Analysis) {
   return async (context: SceneContext) => {
     const name = context.t(`insights.analyses.${analysis}.name`);
     await openOverview(context);
-    await context.page.getByRole('button', { name: `${name}:` }).click();
+    await context.page.getByRole('button', { name }).click();
     await context.page.getByRole('heading', { name, exact: true }).waitFor();
   };
 }

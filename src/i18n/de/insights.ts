@@ -5,7 +5,6 @@ export const insights: typeof english = {
   logToday: 'Heute eintragen',
   percent: '{{value}}\u00A0%',
   lockedIntroduction: 'Premium macht aus deinen Einträgen sieben Analysen. Einmal kaufen, kein Abo.',
-  lockedLabel: '{{name}}, mit Premium freischalten. {{description}}',
   analyses: {
     EarlyWarnings: {
       name: 'Frühwarnung',

@@ -3,7 +3,6 @@ export const insights = {
   logToday: 'Log today',
   percent: '{{value}}%',
   lockedIntroduction: 'Premium turns your entries into seven analyses. One purchase, no subscription.',
-  lockedLabel: '{{name}}, unlock with Premium. {{description}}',
   analyses: {
     EarlyWarnings: {
       name: 'Early warnings',

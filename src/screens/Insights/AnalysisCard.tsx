@@ -17,19 +17,14 @@ export function AnalysisCard({ analysis, finding, isWarning, children }: Analysi
   const { t } = useTranslation();
   const openPremiumScreen = useOpenPremiumScreen();
   const { icon, tone } = ANALYSIS_ICONS[analysis];
-  const name = t(`insights.analyses.${analysis}.name`);
 
   return (
-    <Card
-      tone={isWarning ? 'amber' : undefined}
-      accessibilityLabel={`${name}: ${finding.title}. ${finding.detail}`}
-      onPress={() => openPremiumScreen(analysis)}
-    >
+    <Card tone={isWarning ? 'amber' : undefined} onPress={() => openPremiumScreen(analysis)}>
       <View style={styles.texts}>
         <View style={styles.overline}>
           <Icon name={icon} size={18} color={isWarning ? 'amber' : tone} />
           <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.5} style={styles.name}>
-            {name}
+            {t(`insights.analyses.${analysis}.name`)}
           </AppText>
           <Icon name="chevron-right" size={20} color="secondaryText" />
         </View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon, IconCircle } from '../../components';
-import { RADII, SPACING } from '../../constants/theme';
-import { useIsLargeText, useServices, useTheme } from '../../hooks';
+import { AppText, Card, Pill } from '../../components';
+import { SPACING } from '../../constants/theme';
+import { useServices, useTheme } from '../../hooks';
 import { useOpenPremiumScreen } from '../../navigation/useOpenPremiumScreen';
 import { ANALYSIS_ICONS, type Analysis } from './analyses';
 import { Illustration } from './Illustration';
@@ -15,31 +15,23 @@ export function LockedCard({ analysis }: { analysis: Analysis }) {
   const { t } = useTranslation();
   const { colors, tones, colorScheme } = useTheme();
   const { BlurSurface } = useServices();
-  const isLargeText = useIsLargeText();
   const openPremiumScreen = useOpenPremiumScreen();
-  const { icon, tone } = ANALYSIS_ICONS[analysis];
-  const name = t(`insights.analyses.${analysis}.name`);
-  const description = t(`insights.analyses.${analysis}.description`);
+  const { tone } = ANALYSIS_ICONS[analysis];
 
   return (
-    <Card
-      accessibilityLabel={t('insights.lockedLabel', { name, description })}
-      onPress={() => openPremiumScreen(analysis)}
-      style={styles.card}
-    >
+    <Card onPress={() => openPremiumScreen(analysis)} style={styles.card}>
       <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: tones[tone].cardTint }]}>
         <Illustration analysis={analysis} color={tones[tone].fill} />
       </View>
       <View style={styles.panel}>
         <BlurSurface style={StyleSheet.absoluteFill} colorScheme={colorScheme} fallbackColor={colors.card} />
-        {!isLargeText && <IconCircle icon={icon} tone={tone} />}
-        <View style={styles.texts}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="secondary">{description}</AppText>
+        <View style={styles.header}>
+          <AppText variant="section" maxFontSizeMultiplier={1.7}>
+            {t(`insights.analyses.${analysis}.name`)}
+          </AppText>
+          <Pill tone="grey" icon="lock-outline" label={t('common.premium')} />
         </View>
-      </View>
-      <View style={[styles.lock, { backgroundColor: colors.card }]}>
-        <Icon name="lock-outline" size={16} color="secondaryText" />
+        <AppText variant="secondary">{t(`insights.analyses.${analysis}.description`)}</AppText>
       </View>
     </Card>
   );
@@ -47,7 +39,12 @@ export function LockedCard({ analysis }: { analysis: Analysis }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingTop: CLEAR_HEIGHT, overflow: 'hidden' },
-  panel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, padding: SPACING.gutter },
-  texts: { flex: 1, gap: 2 },
-  lock: { position: 'absolute', top: SPACING.small, right: SPACING.small, padding: 6, borderRadius: RADII.round },
+  panel: { gap: SPACING.tiny, padding: SPACING.gutter },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.tiny,
+  },
 });

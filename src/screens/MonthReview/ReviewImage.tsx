@@ -82,7 +82,7 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
         {THERAPY_KINDS.filter((kind) => sessionTotals[kind].count > 0).map((kind) => (
           <View key={kind} accessible style={styles.session}>
             <View style={styles.sessionCount}>
-              <IconCircle {...THERAPY_KIND_ICONS[kind]} size={30} />
+              <IconCircle {...THERAPY_KIND_ICONS[kind]} size={26} />
               <FixedText variant="section">{`${sessionTotals[kind].count}×`}</FixedText>
             </View>
             <FixedText variant="caption">{t(`record.therapyKindShort.${kind}`)}</FixedText>
@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   figure: { flex: 1, alignItems: 'center' },
-  sessions: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  sessions: { flexDirection: 'row', justifyContent: 'space-evenly', marginHorizontal: -SPACING.gap },
   session: { alignItems: 'center', gap: SPACING.tiny },
   sessionCount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
 }));

@@ -36,7 +36,7 @@ export function LinkedSessions({ sessions, isInitiallyExpanded }: LinkedSessions
                 label={formatDate(date, 'dayMonthShort')}
                 accessibilityLabel={t('prescriptions.sessionLabel', {
                   unitNumber: index + 1,
-                  date: formatDate(date, 'long'),
+                  date: formatDate(date, 'dayMonthShort'),
                 })}
                 onPress={() => navigation.navigate('SessionEditor', { sessionId: id })}
               />
