@@ -10,7 +10,7 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name 
 test('acceptance check 8: the 180th documented day completes its checklist item', async ({ page, app }) => {
   await app.open({ diary, preferences });
   await getButton(page, 'Your record for the clinic').click();
-  await expect(getButton(page, '180 documented days: in progress')).toContainText('One more day to go');
+  await expect(getButton(page, '180 documented days')).toHaveAccessibleName(/179, .*, in progress$/);
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Log today').click();
@@ -18,7 +18,7 @@ test('acceptance check 8: the 180th documented day completes its checklist item'
   await getButton(page, 'Save').click();
   await getButton(page, 'Your record for the clinic').click();
 
-  await expect(getButton(page, '180 documented days: complete')).toBeVisible();
+  await expect(getButton(page, '180 documented days')).toHaveAccessibleName(/180, .*, complete$/);
 });
 
 test('the dashboard moves to the new day after a night in the background', async ({ page, app }) => {

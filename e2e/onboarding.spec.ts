@@ -12,5 +12,5 @@ test('acceptance check 1: a completed profile leads to an empty dashboard', asyn
   await page.getByRole('button', { name: 'Start my diary' }).click();
 
   await expect(page.getByText('No entries yet')).toBeVisible();
-  await expect(page.getByRole('button', { name: /\b0 days documented/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /\b0 of 180 days documented/ })).toBeVisible();
 });

@@ -18,13 +18,18 @@ async function addWeight(page: Page, text: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** Drags along the row's or chart's centre line, between two fractions of its width. */
+/** Drags a finger along the centre line of `box`, between two fractions of its width. */
 async function dragHorizontally(page: Page, box, startFraction: number, endFraction: number) {
-  const y = box.y + box.height / 2;
-  await page.mouse.move(box.x + box.width * startFraction, y);
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width * endFraction, y, { steps: 8 });
-  await page.mouse.up();
+  const stepCount = 8;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step++) {
+    const fraction = startFraction + ((endFraction - startFraction) * step) / stepCount;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + box.width * fraction, y: box.y + box.height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 2: 90 kg at 165 cm is BMI 33.1, amber, under a line at 35', async ({ page, app }) => {
@@ -54,13 +59,15 @@ test('a weight typed with a decimal comma survives a restart', async ({ page, ap
 });
 
 test.describe('with three weights', () => {
+  test.use({ hasTouch: true });
+
   test.beforeEach(async ({ page, app }) => {
     await app.open({ diary: createDiary({ weightEntries }) });
     await getButton(page, 'Weight and BMI').click();
   });
 
   test('a tap on the chart selects the nearest weight', async ({ page }) => {
-    await page.getByRole('slider').click();
+    await page.getByRole('slider').tap();
 
     await expect(page.getByText('1.4 kg less than on 1 January')).toBeVisible();
   });
@@ -75,5 +82,6 @@ test.describe('with three weights', () => {
     await dragHorizontally(page, await getButton(page, '90.0 kg').boundingBox(), 0.7, 0.2);
 
     await expect(page.getByRole('alertdialog')).toContainText('90.0 kg on 17 March 2027 will be removed');
+    await expect(page.getByText('Edit weight')).toBeHidden();
   });
 });

@@ -14,15 +14,15 @@ const getButton = (name) => screen.getByRole('button', { name });
 
 async function openChecklist(tables = {}, premium = false) {
   const app = await renderApp({ diary: createDiary(tables), premium, preferences: { remindersOffered: true } });
-  fireEvent.press(getButton(/^Your record for the clinic/));
+  fireEvent.press(getButton(/Your record for the clinic/));
   await app.advanceTime(1000);
 }
 
 describe('rows', () => {
   test.each([
-    [0, '180 documented days: not started. 0. 180 more days to go'],
-    [179, '180 documented days: in progress. 179. One more day to go'],
-    [180, '180 documented days: complete. 180. Keep logging until your appointment'],
+    [0, '180 documented days, 0, 180 more days to go, not started'],
+    [179, '180 documented days, 179, One more day to go, in progress'],
+    [180, '180 documented days, 180, Keep logging until your appointment, complete'],
   ])('%i entries read "%s"', async (dayCount, expectedName) => {
     await openChecklist({ dayEntries: createDayEntries(TODAY, dayCount) });
 
@@ -33,14 +33,14 @@ describe('rows', () => {
     await openChecklist({ weightEntries: [createWeightEntry(TODAY, 90)] });
 
     expect(
-      getButton('Weight over time: in progress. A weight from 15 June onwards completes this step'),
+      getButton('Weight over time, A weight from 15 June onwards completes this step, in progress'),
     ).toBeOnTheScreen();
   });
 
   test('the profile row names the missing field', async () => {
     await openChecklist({ profile: { heightCm: null } });
 
-    expect(getButton('Complete profile: in progress. Add your height.')).toBeOnTheScreen();
+    expect(getButton('Complete profile, Add your height, in progress')).toBeOnTheScreen();
   });
 
   test.each([
@@ -52,7 +52,7 @@ describe('rows', () => {
   ])('"%s" leads to %s', async (title, expectedHeading) => {
     await openChecklist();
 
-    fireEvent.press(getButton(new RegExp(`^${title}:`)));
+    fireEvent.press(getButton(new RegExp(`^${title},`)));
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });

@@ -46,8 +46,8 @@ test.each([
   ['Add some exercise', 'A walk or a swim counts.', { dayEntries: createDayEntries(TODAY, 7) }],
   ['Add your first weight', 'at least 90 days apart', {}],
   ['Add a current weight', 'completes this step', { weightEntries: [createWeightEntry('2026-12-17', 90)] }],
-  ['Complete your profile', 'Add your date of birth.', { profile: { birthDate: null } }],
-  ['Complete your profile', 'Add your height and date of birth.', { profile: { heightCm: null, birthDate: null } }],
+  ['Complete your profile', 'Add your date of birth', { profile: { birthDate: null } }],
+  ['Complete your profile', 'Add your height and date of birth', { profile: { heightCm: null, birthDate: null } }],
 ])('"%s" explains: %s', async (title, expectedHint, tables) => {
   await renderDiary(tables);
 

@@ -28,9 +28,9 @@ export const checklist: typeof english = {
     title: 'Vollständiges Profil',
     completeHint: 'Größe, Geburtsdatum, Therapiebeginn und BMI-Grenze sind eingetragen',
     missing: {
-      heightCm: 'Trage deine Größe ein.',
-      birthDate: 'Trage dein Geburtsdatum ein.',
-      both: 'Trage deine Größe und dein Geburtsdatum ein.',
+      heightCm: 'Trage deine Größe ein',
+      birthDate: 'Trage dein Geburtsdatum ein',
+      both: 'Trage deine Größe und dein Geburtsdatum ein',
     },
   },
   weight: {

@@ -16,10 +16,6 @@ export const dashboard: typeof english = {
     dayUnit_one: 'Tag',
     dayUnit_other: 'Tage',
     streak: 'Kompressionsserie',
-    spokenDays_one: '{{count}} Tag dokumentiert',
-    spokenDays_other: '{{count}} Tage dokumentiert',
-    spokenStreak_one: 'Serie von {{count}} Tag',
-    spokenStreak_other: 'Serie von {{count}} Tagen',
   },
   summary: {
     title: 'Heute ist eingetragen',

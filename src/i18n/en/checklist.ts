@@ -26,9 +26,9 @@ export const checklist = {
     title: 'Complete profile',
     completeHint: 'Height, date of birth, therapy start and BMI limit are set',
     missing: {
-      heightCm: 'Add your height.',
-      birthDate: 'Add your date of birth.',
-      both: 'Add your height and date of birth.',
+      heightCm: 'Add your height',
+      birthDate: 'Add your date of birth',
+      both: 'Add your height and date of birth',
     },
   },
   weight: {

@@ -14,10 +14,6 @@ export const dashboard = {
     dayUnit_one: 'day',
     dayUnit_other: 'days',
     streak: 'compression streak',
-    spokenDays_one: '{{count}} day documented',
-    spokenDays_other: '{{count}} days documented',
-    spokenStreak_one: 'streak of {{count}} day',
-    spokenStreak_other: 'streak of {{count}} days',
   },
   summary: {
     title: 'Today is logged',

@@ -21,7 +21,7 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ item: { state, score }, title, value, hint, onPress }: ChecklistRowProps) {
   const { t } = useTranslation();
-  const accessibilityLabel = [`${title}: ${t(`checklist.state.${state}`)}`, value, hint].filter(Boolean).join('. ');
+  const accessibilityLabel = [title, value, hint, t(`checklist.state.${state}`)].filter(Boolean).join(', ');
   return (
     <Card accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.card}>
       <Icon size={26} {...STATE_ICONS[state]} />

@@ -28,18 +28,8 @@ export function ReadinessCard() {
   const streak = useMemo(() => calculateStreak(diary, today), [diary, today]);
   const stage = getReadinessStage(percent);
 
-  const accessibilityLabel = [
-    `${t('dashboard.readiness.title')}: ${t('checklist.percent', { percent })}`,
-    t('dashboard.readiness.spokenDays', { count: documentedDays.count }),
-    t('dashboard.readiness.spokenStreak', { count: streak }),
-  ].join(', ');
-
   return (
-    <Card
-      tone={READINESS_TONES[stage]}
-      accessibilityLabel={accessibilityLabel}
-      onPress={() => navigation.navigate('Checklist')}
-    >
+    <Card tone={READINESS_TONES[stage]} onPress={() => navigation.navigate('Checklist')}>
       <View style={isLargeText ? styles.stackedSummary : styles.summary}>
         <View style={[styles.texts, !isLargeText && styles.flexible]}>
           <Pill tone={READINESS_TONES[stage]} icon={STAGE_ICONS[stage]} label={t(`dashboard.readiness.${stage}`)} />

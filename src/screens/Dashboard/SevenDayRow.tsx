@@ -35,18 +35,22 @@ function DayButton({ day: { date, status, hasSession }, isToday }: { day: DaySta
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
   const hasRecords = status !== 'notLogged' || hasSession;
+  const weekdayInitials = formatDate(date, 'weekdayInitials');
+  const dayOfMonth = Number(date.slice(8));
+  const description = `${formatDate(date, 'weekdayLong')}: ${t(`calendar.status.${status}`)}`;
 
   return (
     <Touchable
-      aria-label={`${formatDate(date, 'weekdayLong')}: ${t(`calendar.status.${status}`)}`}
+      // Voice control finds a button by its visible text, so the name includes it.
+      aria-label={`${description}, ${weekdayInitials} ${dayOfMonth}`}
       onPress={() => navigation.navigate(hasRecords ? 'DayDetail' : 'QuickLog', { date })}
       style={[styles.day, isToday && styles.today]}
     >
       <AppText variant="caption" color={isToday ? 'accent' : undefined} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatDate(date, 'weekdayInitials')}
+        {weekdayInitials}
       </AppText>
       <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {Number(date.slice(8))}
+        {dayOfMonth}
       </AppText>
       <Icon size={14} {...STATUS_ICONS[status]} />
     </Touchable>
