@@ -5,7 +5,7 @@ import { useToday } from './useToday';
 
 export type BodyUnit = 'kg' | 'cm';
 
-export interface BodyFormatter {
+interface BodyFormatter {
   /** `90.0 kg`, or `93.55 kg` for a value with two decimals. */
   formatAmount(value: number, unit: BodyUnit): string;
   /** As `formatAmount`, with a sign. */
@@ -17,22 +17,19 @@ export interface BodyFormatter {
 
 const NO_BREAK_SPACE = '\u00A0';
 
-const getFractionDigits = (value: number) => (Number.isInteger(value) ? 1 : undefined);
-
 /** Formats weights, circumferences and the BMI. */
 export function useBodyFormatter(): BodyFormatter {
   const { t } = useTranslation();
-  const { formatDecimal, formatDifference, formatRecentDate } = useFormatter();
+  const { formatReading, formatReadingDifference, formatBmi, formatRecentDate } = useFormatter();
   const today = useToday();
 
   function formatAmount(value: number, unit: BodyUnit) {
-    return formatDecimal(value, getFractionDigits(value)) + NO_BREAK_SPACE + unit;
+    return formatReading(value) + NO_BREAK_SPACE + unit;
   }
 
   return {
     formatAmount,
-    formatAmountDifference: (difference, unit) =>
-      formatDifference(difference, getFractionDigits(difference)) + NO_BREAK_SPACE + unit,
+    formatAmountDifference: (difference, unit) => formatReadingDifference(difference) + NO_BREAK_SPACE + unit,
     describeChange(difference, unit, earlierDate) {
       const date = formatRecentDate(earlierDate, today);
       if (difference === 0) {
@@ -41,6 +38,6 @@ export function useBodyFormatter(): BodyFormatter {
       const amount = formatAmount(Math.abs(difference), unit);
       return t(difference < 0 ? 'weight.change.less' : 'weight.change.more', { amount, date });
     },
-    formatBmi: ({ displayValue, fractionDigits }) => formatDecimal(displayValue, fractionDigits),
+    formatBmi,
   };
 }

@@ -2,7 +2,14 @@
 import { format } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
-import { parseLocalDate, type DateRange, type Language, type LocalDate, type LocalTime } from '../diary';
+import {
+  parseLocalDate,
+  type BmiAssessment,
+  type DateRange,
+  type Language,
+  type LocalDate,
+  type LocalTime,
+} from '../diary';
 import type { LocaleSettings } from '../services';
 
 const DAY_FIRST_PATTERNS = {
@@ -61,6 +68,11 @@ export interface Formatter {
   formatDecimal(value: number, fractionDigits?: number): string;
   /** As `formatDecimal`, with a sign unless the rounded value is zero. */
   formatDifference(value: number, fractionDigits?: number): string;
+  /** A weight or circumference with its entered decimals, and at least one: `90.0`, `93.55`. */
+  formatReading(value: number): string;
+  /** As `formatReading`, with a sign unless the value is zero. */
+  formatReadingDifference(value: number): string;
+  formatBmi(bmi: BmiAssessment): string;
   /** An integer with thousands separators. */
   formatCount(count: number): string;
   /** `45 min`, `2 h` or `1 h 30 min`. */
@@ -79,6 +91,10 @@ function getDatePatterns(language: Language, region: string): DatePatterns {
 function roundMagnitude(value: number, fractionDigits: number): number {
   const scale = 10 ** fractionDigits;
   return Math.round(Number((Math.abs(value) * scale).toFixed(6))) / scale;
+}
+
+function getReadingFractionDigits(value: number): number | undefined {
+  return Number.isInteger(value) ? 1 : undefined;
 }
 
 export function createFormatter(language: Language, regionalFormat: RegionalFormat): Formatter {
@@ -117,6 +133,9 @@ export function createFormatter(language: Language, regionalFormat: RegionalForm
     },
     formatDecimal: (value, fractionDigits) => formatSigned(value, fractionDigits, ''),
     formatDifference: (value, fractionDigits) => formatSigned(value, fractionDigits, '+'),
+    formatReading: (value) => formatSigned(value, getReadingFractionDigits(value), ''),
+    formatReadingDifference: (value) => formatSigned(value, getReadingFractionDigits(value), '+'),
+    formatBmi: ({ displayValue, fractionDigits }) => formatSigned(displayValue, fractionDigits, ''),
     formatCount: (count) =>
       String(count).replace(/\B(?=(\d{3})+$)/g, regionalFormat.decimalSeparator === ',' ? '.' : ','),
     formatDuration(minutes) {

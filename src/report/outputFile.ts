@@ -22,7 +22,7 @@ function sanitizePart(part: string): string {
 }
 
 /** For example `Therapy-record_Sample-Patient_2027-02-01_2027-07-31.pdf`. */
-function createFileName({ t, diary, summary }: ReportContext, { label = '', extension }: OutputFile): string {
+function createOutputFileName({ t, diary, summary }: ReportContext, { label = '', extension }: OutputFile): string {
   const { start, end } = summary.range;
   const parts = [t('reportDocument.fileName'), diary.profile.fullName ?? '', label, start, end];
   return `${parts.map(sanitizePart).filter(Boolean).join('_')}.${extension}`;
@@ -34,7 +34,7 @@ export async function writeOutputFile(
   context: ReportContext,
   file: OutputFile,
 ): Promise<SharedFile> {
-  const path = `${await createTemporaryDirectory(fileSystem)}/${createFileName(context, file)}`;
+  const path = `${await createTemporaryDirectory(fileSystem)}/${createOutputFileName(context, file)}`;
   await fileSystem.writeFile(path, file.content, file.encoding);
   return { path, mimeType: file.mimeType };
 }

@@ -8,7 +8,7 @@ import {
 } from '../../diary';
 import type { ReportContext } from '../context';
 import type { Content } from './markup';
-import { formatBmi, NO_VALUE, formatReading } from './phrases';
+import { formatBmiOfWeight, NO_VALUE } from './phrases';
 import { renderRecordTable } from './recordTable';
 
 function renderDayCounts(context: ReportContext, title: string, header: string, counts: DayCount<string>[]): Content {
@@ -61,7 +61,7 @@ export function renderPrescriptionTable(context: ReportContext): Content {
 }
 
 export function renderMeasurementTable(context: ReportContext): Content {
-  const { t, measurements, formatDate, formatDecimal } = context;
+  const { t, measurements, formatDate, formatReading } = context;
   const dates = [...new Set(measurements.map(({ date }) => date))];
   return renderRecordTable(context, {
     title: `${t('reportDocument.tables.measurements')} (cm)`,
@@ -77,7 +77,7 @@ export function renderMeasurementTable(context: ReportContext): Content {
       const measurementsOnDate = selectOnDate(measurements, date);
       const values = MEASUREMENT_SITES.map((site) => {
         const measurement = measurementsOnDate.find((candidate) => candidate.site === site);
-        return measurement ? formatReading(measurement.circumferenceCm, formatDecimal) : NO_VALUE;
+        return measurement ? formatReading(measurement.circumferenceCm) : NO_VALUE;
       });
       return { cells: [formatDate(date, 'medium'), ...values] };
     }),
@@ -85,7 +85,7 @@ export function renderMeasurementTable(context: ReportContext): Content {
 }
 
 export function renderWeightTable(context: ReportContext): Content {
-  const { t, weightEntries, formatDate, formatDecimal } = context;
+  const { t, weightEntries, formatDate, formatReading } = context;
   return renderRecordTable(context, {
     title: t('reportDocument.tables.weights'),
     columns: [
@@ -94,11 +94,7 @@ export function renderWeightTable(context: ReportContext): Content {
       { header: t('reportDocument.columns.bmi'), width: 30, isNumeric: true },
     ],
     rows: weightEntries.map(({ date, weightKg }) => ({
-      cells: [
-        formatDate(date, 'medium'),
-        formatReading(weightKg, formatDecimal),
-        formatBmi(context, weightKg) ?? NO_VALUE,
-      ],
+      cells: [formatDate(date, 'medium'), formatReading(weightKg), formatBmiOfWeight(context, weightKg) ?? NO_VALUE],
     })),
   });
 }

@@ -1,7 +1,7 @@
 import { calculateWaistToHeightRatio, findLatest } from '../../diary';
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
-import { formatGarment, joinParts, formatReading } from './phrases';
+import { formatGarment, joinParts } from './phrases';
 
 function describeLongestGap({ t, summary: { longestGap }, formatDate }: ReportContext): string {
   if (!longestGap) {
@@ -13,14 +13,15 @@ function describeLongestGap({ t, summary: { longestGap }, formatDate }: ReportCo
   });
 }
 
-function describeWaist({ t, diary, measurements, formatDate, formatDecimal }: ReportContext): string | null {
+function describeWaist(context: ReportContext): string | null {
+  const { t, diary, measurements, formatDate, formatDecimal, formatReading } = context;
   const waist = findLatest(measurements, ({ site }) => site === 'waist');
   if (!waist) {
     return null;
   }
   const { heightCm } = diary.profile;
   const ratio = heightCm && formatDecimal(calculateWaistToHeightRatio(waist.circumferenceCm, heightCm), 2);
-  const values = { waist: formatReading(waist.circumferenceCm, formatDecimal), date: formatDate(waist.date, 'medium') };
+  const values = { waist: formatReading(waist.circumferenceCm), date: formatDate(waist.date, 'medium') };
   return joinParts(
     [t('reportDocument.facts.waist', values), !!ratio && t('reportDocument.facts.waistRatio', { ratio })],
     ' ',
@@ -29,7 +30,7 @@ function describeWaist({ t, diary, measurements, formatDate, formatDecimal }: Re
 
 /** How the record was kept, and the values that clinics ask for, without their limits. */
 export function renderFacts(context: ReportContext): Markup {
-  const { t, summary, sixMonthWeightChange, formatDifference } = context;
+  const { t, summary, sixMonthWeightChange, formatReadingDifference } = context;
   const { loggedDayCount, lateEntryCount } = summary;
   const garment = formatGarment(context, summary.usualGarmentType, summary.usualCompressionClass);
   const facts = [
@@ -38,7 +39,7 @@ export function renderFacts(context: ReportContext): Markup {
     garment && t('reportDocument.facts.garment', { garment }),
     sixMonthWeightChange &&
       t('reportDocument.facts.sixMonthWeight', {
-        difference: formatReading(sixMonthWeightChange.differenceKg, formatDifference),
+        difference: formatReadingDifference(sixMonthWeightChange.differenceKg),
       }),
     describeWaist(context),
   ];

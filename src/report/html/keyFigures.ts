@@ -1,6 +1,6 @@
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
-import { formatBmi, formatMean, NO_VALUE, formatReading } from './phrases';
+import { formatBmiOfWeight, formatMean, NO_VALUE } from './phrases';
 
 function renderTile(value: string, captions: (string | null | false)[]): Markup {
   const lines = captions.map((caption) => caption && markup`<p class="secondary">${caption}</p>`);
@@ -8,20 +8,20 @@ function renderTile(value: string, captions: (string | null | false)[]): Markup 
 }
 
 function renderWeightTile(context: ReportContext): Markup {
-  const { t, summary, formatDate, formatDecimal, formatDifference } = context;
+  const { t, summary, formatDate, formatReading, formatReadingDifference } = context;
   if (!summary.weight) {
     return renderTile(NO_VALUE, [t('reportDocument.keyFigures.noWeight')]);
   }
   const { changeKg } = summary.weight;
-  const first = formatReading(summary.weight.first.weightKg, formatDecimal);
-  const last = formatReading(summary.weight.last.weightKg, formatDecimal);
-  const bmi = formatBmi(context, summary.weight.last.weightKg);
+  const first = formatReading(summary.weight.first.weightKg);
+  const last = formatReading(summary.weight.last.weightKg);
+  const bmi = formatBmiOfWeight(context, summary.weight.last.weightKg);
   const bmiCaption = bmi && t('reportDocument.keyFigures.latestBmi', { bmi });
   if (changeKg === null) {
     const date = formatDate(summary.weight.last.date, 'medium');
     return renderTile(`${last} kg`, [t('reportDocument.keyFigures.singleWeight', { date }), bmiCaption]);
   }
-  return renderTile(`${formatReading(changeKg, formatDifference)} kg`, [
+  return renderTile(`${formatReadingDifference(changeKg)} kg`, [
     t('reportDocument.keyFigures.weightRange', { first, last }),
     bmiCaption,
   ]);

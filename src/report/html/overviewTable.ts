@@ -2,7 +2,7 @@ import { THERAPY_KINDS, type PeriodSummary } from '../../diary';
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
 import type { Overview } from './overviewRows';
-import { formatMean, NO_VALUE, formatReading } from './phrases';
+import { formatMean, NO_VALUE } from './phrases';
 
 const COLUMNS = ['logged', 'worn', 'meanHours', ...THERAPY_KINDS, 'meanPain', 'weight'] as const;
 
@@ -17,7 +17,7 @@ function renderCells(context: ReportContext, label: string, summary: PeriodSumma
     exercise: sessionTotals.exercise.count,
     nutrition: sessionTotals.nutrition.count,
     meanPain: formatMean(context, summary.meanPain),
-    weight: weight ? `${formatReading(weight.last.weightKg, context.formatDecimal)} kg` : NO_VALUE,
+    weight: weight ? `${context.formatReading(weight.last.weightKg)} kg` : NO_VALUE,
   };
   return markup`<th>${label}</th>${COLUMNS.map((column) => markup`<td>${values[column]}</td>`)}`;
 }

@@ -1,6 +1,5 @@
 // Text that several parts of the report share.
 import { assessBmi, type CompressionClass, type GarmentType } from '../../diary';
-import type { Formatter } from '../../i18n';
 import type { ReportContext } from '../context';
 
 /** Stands for a value that was not recorded. */
@@ -15,19 +14,10 @@ export function formatMean({ formatDecimal }: ReportContext, mean: number | null
   return mean === null ? NO_VALUE : formatDecimal(mean, 1);
 }
 
-/** A weight or circumference keeps its typed decimals and has at least one, as on the screens. */
-export function formatReading(value: number, format: Formatter['formatDecimal']): string {
-  return format(value, Number.isInteger(value) ? 1 : undefined);
-}
-
 /** Returns null when the profile has no height. */
-export function formatBmi({ diary, formatDecimal }: ReportContext, weightKg: number): string | null {
+export function formatBmiOfWeight({ diary, formatBmi }: ReportContext, weightKg: number): string | null {
   const { heightCm, bmiThreshold } = diary.profile;
-  if (heightCm === null) {
-    return null;
-  }
-  const { displayValue, fractionDigits } = assessBmi(weightKg, heightCm, bmiThreshold);
-  return formatDecimal(displayValue, fractionDigits);
+  return heightCm === null ? null : formatBmi(assessBmi(weightKg, heightCm, bmiThreshold));
 }
 
 export function formatGarment(
