@@ -1,6 +1,7 @@
 export * from './useArchiveExport';
 export * from './useBodyFormatter';
 export * from './useCommit';
+export * from './useDeleteRecord';
 export * from './useDeleteSession';
 export * from './useDiscardGuard';
 export * from './useEntitlement';
@@ -11,8 +12,8 @@ export * from './useLastBackupText';
 export * from './useLayout';
 export * from './useLocalization';
 export * from './useOnForeground';
-export * from './useReminderSchedule';
 export * from './useReadingConfirmations';
+export * from './useReminderSchedule';
 export * from './useRetainedRecord';
 export * from './useServices';
 export * from './useStore';

@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { deleteTherapySession, type TherapySession } from '../diary';
-import { useCommitDiary } from './useCommit';
-import { useConfirmation } from './useFeedback';
+import { useDeleteRecord } from './useDeleteRecord';
 import { useFormatter } from './useLocalization';
 
 /** Returns a function that asks for confirmation and resolves with true once the session is deleted. */
 export function useDeleteSession(): (session: TherapySession) => Promise<boolean> {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const requestConfirmation = useConfirmation();
-  const commitDiary = useCommitDiary();
+  const deleteRecord = useDeleteRecord();
 
-  return async ({ id, kind, date }) => {
-    const isConfirmed = await requestConfirmation({
+  return ({ id, kind, date }) =>
+    deleteRecord((diary) => deleteTherapySession(diary, id), {
       title: t('therapy.deletion.title'),
       message: t('therapy.deletion.message', { kind: t(`record.therapyKind.${kind}`), date: formatDate(date, 'long') }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('therapy.deletion.done'),
     });
-    return isConfirmed && commitDiary((diary) => deleteTherapySession(diary, id), t('therapy.deletion.done'));
-  };
 }

@@ -3,28 +3,25 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from './useFeedback';
 
-/** Resolves with true when the user agrees to lose her unsaved input. */
-export function useDiscardConfirmation(): () => Promise<boolean> {
-  const requestConfirmation = useConfirmation();
-  const { t } = useTranslation();
-  return () =>
-    requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-}
-
 /**
  * Asks before Back, a swipe or Close removes a screen with unsaved changes.
  * Returns the function that closes the screen without asking, after a save. Only its first call has an effect.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
   const isClosing = useRef(false);
+
+  function confirmDiscard() {
+    return requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+  }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isClosing.current || (await confirmDiscard())) {

@@ -3,14 +3,14 @@ import { SPACING } from '../../constants/theme';
 import { Chip } from './Chip';
 
 interface GroupProps<T> {
-  /** The group's accessible name. Wrap the group in `Field` for a visible label. */
+  /** The group's accessible name. `LabelledChipGroup` also shows it. */
   accessibilityLabel: string;
   options: readonly T[];
   getLabel: (option: T) => string;
   style?: StyleProp<ViewStyle>;
 }
 
-interface ChipGroupProps<T> extends GroupProps<T> {
+export interface ChipGroupProps<T> extends GroupProps<T> {
   value: T | null;
   onChange: (value: T) => void;
   /** Makes the choice optional: called when the selected chip is pressed again. */

@@ -6,7 +6,6 @@ import {
   createThemedStyles,
   useDescribeFileProblem,
   useIsLargeText,
-  useServices,
   useTheme,
   type FileKind,
   type FileProblem,
@@ -14,7 +13,7 @@ import {
   type FileSource,
 } from '../../hooks';
 import type { PreparedFile } from '../../storage';
-import { Button } from '../controls/Button';
+import { OpenSettingsButton } from '../controls/OpenSettingsButton';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { IconCircle } from '../display/Icon';
@@ -83,8 +82,6 @@ export function FileSourcePicker({ selection, error, onSelect }: FileSourcePicke
 }
 
 function ProblemNotice({ problem }: { problem: FileProblem }) {
-  const { t } = useTranslation();
-  const { deviceSettings } = useServices();
   const describeProblem = useDescribeFileProblem();
   const isCancelled = problem === 'cancelled';
   return (
@@ -93,14 +90,7 @@ function ProblemNotice({ problem }: { problem: FileProblem }) {
       icon={isCancelled ? 'information-outline' : 'alert-outline'}
       {...describeProblem(problem)}
     >
-      {(problem === 'cameraDenied' || problem === 'libraryDenied') && (
-        <Button
-          label={t('common.openSettings')}
-          variant="secondary"
-          isCompact
-          onPress={() => deviceSettings.openAppSettings()}
-        />
-      )}
+      {(problem === 'cameraDenied' || problem === 'libraryDenied') && <OpenSettingsButton />}
     </Notice>
   );
 }

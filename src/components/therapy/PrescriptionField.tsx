@@ -3,8 +3,7 @@ import { useController, type Control, type FieldPathByValue, type FieldValues } 
 import { useTranslation } from 'react-i18next';
 import { findById, listValidPrescriptions, type LocalDate } from '../../diary';
 import { useDiary, useFormatter, useToday } from '../../hooks';
-import { ChipGroup } from '../controls/ChipGroup';
-import { Field } from '../fields/Field';
+import { LabelledChipGroup } from '../fields/ChipField';
 
 /** No record has an empty id. */
 const UNLINKED_OPTION = '';
@@ -46,17 +45,13 @@ export function PrescriptionField<Values extends FieldValues, Output>(props: Pre
   }
 
   return (
-    <Field
+    <LabelledChipGroup
       label={t('therapy.prescription.label')}
       hint={validPrescriptions.length === 0 ? t('therapy.prescription.noneValid') : undefined}
-    >
-      <ChipGroup
-        accessibilityLabel={t('therapy.prescription.label')}
-        options={[...options.map(({ id }) => id), UNLINKED_OPTION]}
-        getLabel={getOptionLabel}
-        value={linkedId ?? UNLINKED_OPTION}
-        onChange={(id) => field.onChange(id === UNLINKED_OPTION ? null : id)}
-      />
-    </Field>
+      options={[...options.map(({ id }) => id), UNLINKED_OPTION]}
+      getLabel={getOptionLabel}
+      value={linkedId ?? UNLINKED_OPTION}
+      onChange={(id) => field.onChange(id === UNLINKED_OPTION ? null : id)}
+    />
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { deleteDayEntry, findOnDate, getSessionUnits, selectOnDate, type DayEntry } from '../../diary';
-import { useCommitDiary, useConfirmation, useDiary, useFormatter, useToday } from '../../hooks';
+import { useDeleteRecord, useDiary, useFormatter, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { EntryCards } from './EntryCards';
 
@@ -25,8 +25,7 @@ export function DayDetail({ route }: ScreenProps<'DayDetail'>) {
   const { formatDate, formatRecentDate } = useFormatter();
   const diary = useDiary();
   const today = useToday();
-  const requestConfirmation = useConfirmation();
-  const commitDiary = useCommitDiary();
+  const deleteRecord = useDeleteRecord();
   const entry = findOnDate(diary.dayEntries, date);
   const sessions = selectOnDate(diary.therapySessions, date);
   const unitsBySessionId = useMemo(() => getSessionUnits(diary), [diary]);
@@ -39,15 +38,11 @@ export function DayDetail({ route }: ScreenProps<'DayDetail'>) {
       t('calendar.day.deletion.message', { date: formatRecentDate(date, today) }),
       sessions.length > 0 && t('calendar.day.deletion.sessionsStay', { count: sessions.length }),
     ];
-    const isConfirmed = await requestConfirmation({
+    await deleteRecord((current) => deleteDayEntry(current, id), {
       title: t('calendar.day.deletion.title'),
       message: sentences.filter(Boolean).join(' '),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('calendar.day.deletion.done'),
     });
-    if (isConfirmed) {
-      await commitDiary((current) => deleteDayEntry(current, id), t('calendar.day.deletion.done'));
-    }
   }
 
   const title = `${formatDate(date, 'weekday')}, ${formatRecentDate(date, today)}`;

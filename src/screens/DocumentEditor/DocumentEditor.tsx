@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, DateField, Field, FileSourcePicker, SheetScreen, TextField } from '../../components';
+import { Button, ChipField, DateField, FileSourcePicker, SheetScreen, TextField } from '../../components';
 import { DOCUMENT_CATEGORIES } from '../../diary';
 import { useDiary, useRetainedRecord } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,7 +12,7 @@ export function DocumentEditor({ route: { params } }: ScreenProps<'DocumentEdito
   const record = useRetainedRecord(useDiary().documents, params?.documentId);
   const { form, selection, submitForm, suggestTitle, removeFile } = useDocumentForm(record, params?.category);
   const { control, formState } = form;
-  const { field: category } = useController({ control, name: 'category' });
+  const category = useWatch({ control, name: 'category' });
 
   return (
     <SheetScreen
@@ -27,20 +27,18 @@ export function DocumentEditor({ route: { params } }: ScreenProps<'DocumentEdito
           onSelect={suggestTitle}
         />
       )}
-      <Field label={t('documents.editor.category')}>
-        <ChipGroup
-          accessibilityLabel={t('documents.editor.category')}
-          options={DOCUMENT_CATEGORIES}
-          getLabel={(option) => t(`record.documentCategory.${option}`)}
-          value={category.value}
-          onChange={category.onChange}
-        />
-      </Field>
+      <ChipField
+        control={control}
+        name="category"
+        label={t('documents.editor.category')}
+        options={DOCUMENT_CATEGORIES}
+        getLabel={(option) => t(`record.documentCategory.${option}`)}
+      />
       <TextField
         control={control}
         name="title"
         label={t('documents.editor.title')}
-        placeholder={getDefaultTitle(t, category.value)}
+        placeholder={getDefaultTitle(t, category)}
         isOptional
       />
       <DateField control={control} name="documentDate" label={t('documents.editor.date')} />

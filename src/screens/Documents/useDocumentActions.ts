@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteDocument, type DiaryDocument } from '../../diary';
-import { useCommitDiary, useConfirmation, useFileTask, useServices } from '../../hooks';
+import { useConfirmation, useDeleteRecord, useFileTask, useServices } from '../../hooks';
 import { resolveFilePath } from '../../storage';
 import { createFileName } from '../../utils/createFileName';
 import { createTemporaryDirectory } from '../../utils/temporaryFiles';
@@ -12,8 +12,8 @@ export function useDocumentActions(record: DiaryDocument) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileSystem, documentViewer, sharing } = useServices();
-  const commitDiary = useCommitDiary();
   const requestConfirmation = useConfirmation();
+  const deleteRecord = useDeleteRecord();
   const runFileTask = useFileTask();
   const path = resolveFilePath(fileSystem, filePath);
 
@@ -51,14 +51,12 @@ export function useDocumentActions(record: DiaryDocument) {
   }
 
   /** Resolves with true once the document is deleted. */
-  async function requestDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function requestDeletion() {
+    return deleteRecord((diary) => deleteDocument(diary, id), {
       title: t('documents.deletion.title'),
       message: t('documents.deletion.message', { title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('documents.deletion.done'),
     });
-    return isConfirmed && commitDiary((diary) => deleteDocument(diary, id), t('documents.deletion.done'));
   }
 
   return {

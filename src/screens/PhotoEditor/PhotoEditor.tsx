@@ -1,12 +1,10 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
-  ChipGroup,
+  ChipField,
   DateField,
-  Field,
   FileImage,
   FileSourcePicker,
   IconButton,
@@ -26,7 +24,6 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>) {
   const photo = useRetainedRecord(useDiary().progressPhotos, route.params?.photoId);
   const { form, selection, submitForm, requestDeletion } = usePhotoForm(photo);
   const { control, formState } = form;
-  const { field: zone } = useController({ control, name: 'zone' });
 
   return (
     <SheetScreen
@@ -35,16 +32,14 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>) {
     >
       {photo ? <SavedPhoto photo={photo} /> : <NewPhoto selection={selection} isSubmitted={formState.isSubmitted} />}
       <DateField control={control} name="date" label={t('common.date')} />
-      <Field label={t('photos.editor.zone')} isOptional>
-        <ChipGroup
-          accessibilityLabel={t('photos.editor.zone')}
-          options={BODY_ZONES}
-          getLabel={(option) => t(`record.bodyZone.${option}`)}
-          value={zone.value}
-          onChange={zone.onChange}
-          onClear={() => zone.onChange(null)}
-        />
-      </Field>
+      <ChipField
+        control={control}
+        name="zone"
+        label={t('photos.editor.zone')}
+        isOptional
+        options={BODY_ZONES}
+        getLabel={(zone) => t(`record.bodyZone.${zone}`)}
+      />
       {photo && (
         <Button label={t('photos.deletion.action')} variant="destructive" onPress={() => requestDeletion(photo.id)} />
       )}

@@ -5,7 +5,7 @@ import { deleteProgressPhoto, progressPhotoSchema, saveProgressPhoto, type Progr
 import { createPastDateField, useSchemaForm } from '../../forms';
 import {
   useCommitDiary,
-  useConfirmation,
+  useDeleteRecord,
   useDiscardGuard,
   useFileSelection,
   useFileTask,
@@ -24,7 +24,7 @@ export function usePhotoForm(photo: ProgressPhoto | undefined) {
   const today = useToday();
   const commitDiary = useCommitDiary();
   const runFileTask = useFileTask();
-  const requestConfirmation = useConfirmation();
+  const deleteRecord = useDeleteRecord();
   const selection = useFileSelection('photo');
   const [newId] = useState(createId);
 
@@ -53,13 +53,12 @@ export function usePhotoForm(photo: ProgressPhoto | undefined) {
   });
 
   async function requestDeletion(id: string) {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await deleteRecord((diary) => deleteProgressPhoto(diary, id), {
       title: t('photos.deletion.title'),
       message: t('photos.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('photos.deletion.done'),
     });
-    if (isConfirmed && (await commitDiary((diary) => deleteProgressPhoto(diary, id), t('photos.deletion.done')))) {
+    if (isDeleted) {
       closeEditor();
     }
   }

@@ -1,6 +1,6 @@
-import { useController } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Field } from '../../components';
+import { ChipField } from '../../components';
 import { useDiary, useFormatter, useToday } from '../../hooks';
 import type { PrescriptionControl } from './prescriptionForm';
 
@@ -10,10 +10,10 @@ export function DocumentField({ control }: { control: PrescriptionControl }) {
   const { formatRecentDate } = useFormatter();
   const { documents, prescriptions } = useDiary();
   const today = useToday();
-  const { field, formState } = useController({ control, name: 'documentId' });
+  const { defaultValues } = useFormState({ control });
 
   const usedIds = new Set(prescriptions.map(({ documentId }) => documentId));
-  const initialId = formState.defaultValues?.documentId;
+  const initialId = defaultValues?.documentId;
   const labelsById = new Map(
     documents
       .filter(({ id, category }) => id === initialId || (category === 'prescription' && !usedIds.has(id)))
@@ -24,17 +24,14 @@ export function DocumentField({ control }: { control: PrescriptionControl }) {
     return null;
   }
 
-  const label = t('prescriptions.editor.document');
   return (
-    <Field label={label} isOptional>
-      <ChipGroup
-        accessibilityLabel={label}
-        options={[...labelsById.keys()]}
-        getLabel={(id) => labelsById.get(id) ?? ''}
-        value={field.value}
-        onChange={field.onChange}
-        onClear={() => field.onChange(null)}
-      />
-    </Field>
+    <ChipField
+      control={control}
+      name="documentId"
+      label={t('prescriptions.editor.document')}
+      isOptional
+      options={[...labelsById.keys()]}
+      getLabel={(id) => labelsById.get(id) ?? ''}
+    />
   );
 }

@@ -19,7 +19,7 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
   const diary = useDiary();
   const today = useToday();
   const commitDiary = useCommitDiary();
-  const requestDeletion = useDeletePrescription();
+  const deletePrescription = useDeletePrescription();
 
   const [stored] = useState(() =>
     diary.prescriptions.find((other) => other.id === prescriptionId || other.documentId === documentId),
@@ -51,7 +51,7 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
   });
 
   async function handleDelete() {
-    if (await requestDeletion(id)) {
+    if (await deletePrescription(id)) {
       closeEditor();
     }
   }

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { deletePrescription } from '../../diary';
-import { useCommitDiary, useConfirmation } from '../../hooks';
+import { useDeleteRecord } from '../../hooks';
 
-/** Returns a function that asks for confirmation, and resolves with true once the prescription is deleted. */
+/** Returns a function that asks for confirmation and resolves with true once the prescription is deleted. */
 export function useDeletePrescription(): (id: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const commitDiary = useCommitDiary();
-  return async (id) => {
-    const isConfirmed = await requestConfirmation({
+  const deleteRecord = useDeleteRecord();
+  return (id) =>
+    deleteRecord((diary) => deletePrescription(diary, id), {
       title: t('prescriptions.deletion.title'),
       message: t('prescriptions.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('prescriptions.deletion.done'),
     });
-    return isConfirmed && commitDiary((diary) => deletePrescription(diary, id), t('prescriptions.deletion.done'));
-  };
 }

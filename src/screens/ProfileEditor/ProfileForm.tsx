@@ -1,17 +1,6 @@
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  ChipGroup,
-  DateField,
-  Field,
-  FormScreen,
-  StackHeader,
-  TextField,
-} from '../../components';
+import { AppText, Button, Card, ChipField, DateField, FormScreen, StackHeader, TextField } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { shiftMonths, STAGES } from '../../diary';
 import { useSchemaForm } from '../../forms';
@@ -74,22 +63,14 @@ export function ProfileForm({ title, introduction, submitLabel, profile, onSubmi
       </Card>
       <Card style={styles.card}>
         <DateField control={control} name="therapyStartDate" label={t('onboarding.profile.therapyStart')} />
-        <Field label={t('onboarding.profile.stage')} isOptional>
-          <Controller
-            control={control}
-            name="stage"
-            render={({ field }) => (
-              <ChipGroup
-                accessibilityLabel={t('onboarding.profile.stage')}
-                options={STAGES}
-                getLabel={(stage) => t('onboarding.profile.stageOption', { stage })}
-                value={field.value}
-                onChange={field.onChange}
-                onClear={() => field.onChange(null)}
-              />
-            )}
-          />
-        </Field>
+        <ChipField
+          control={control}
+          name="stage"
+          label={t('onboarding.profile.stage')}
+          isOptional
+          options={STAGES}
+          getLabel={(stage) => t('onboarding.profile.stageOption', { stage })}
+        />
         <TextField
           control={control}
           name="bmiThreshold"

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, ChipGroup, Field, Stepper, ToggleRow } from '../../components';
+import { AppText, Card, ChipField, ChipGroup, Field, Stepper, ToggleRow } from '../../components';
 import { RANGES } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { COMPRESSION_CLASSES, GARMENT_TYPES, NOT_WORN_REASONS } from '../../diary';
@@ -66,18 +66,15 @@ function GarmentFields({ control }: DayLogSectionProps) {
 
 function ReasonField({ control }: DayLogSectionProps) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'notWornReason' });
   return (
-    <Field label={t('quickLog.compression.reason')} isOptional>
-      <ChipGroup
-        accessibilityLabel={t('quickLog.compression.reason')}
-        options={NOT_WORN_REASONS}
-        getLabel={(reason) => t(`record.notWornReason.${reason}`)}
-        value={field.value}
-        onChange={field.onChange}
-        onClear={() => field.onChange(null)}
-      />
-    </Field>
+    <ChipField
+      control={control}
+      name="notWornReason"
+      label={t('quickLog.compression.reason')}
+      isOptional
+      options={NOT_WORN_REASONS}
+      getLabel={(reason) => t(`record.notWornReason.${reason}`)}
+    />
   );
 }
 

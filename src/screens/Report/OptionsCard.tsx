@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ChipGroup, DateField, Field, FieldError, Notice } from '../../components';
+import { Card, DateField, FieldError, LabelledChipGroup, Notice } from '../../components';
 import { LANGUAGES } from '../../diary';
 import { REPORT_LAYOUTS, REPORT_PERIODS } from '../../report';
 import type { ReportFormState } from './useReportForm';
@@ -8,15 +8,13 @@ export function OptionsCard({ control, options, periodModel, changeOptions }: Re
   const { t } = useTranslation();
   return (
     <Card>
-      <Field label={t('report.period')}>
-        <ChipGroup
-          accessibilityLabel={t('report.period')}
-          options={REPORT_PERIODS}
-          getLabel={(period) => t(`report.periods.${period}`)}
-          value={options.period}
-          onChange={(period) => changeOptions({ period })}
-        />
-      </Field>
+      <LabelledChipGroup
+        label={t('report.period')}
+        options={REPORT_PERIODS}
+        getLabel={(period) => t(`report.periods.${period}`)}
+        value={options.period}
+        onChange={(period) => changeOptions({ period })}
+      />
       {options.period === 'custom' && (
         <>
           <DateField control={control} name="start" label={t('report.start')} />
@@ -32,24 +30,20 @@ export function OptionsCard({ control, options, periodModel, changeOptions }: Re
           message={t('report.emptyPeriod.message')}
         />
       )}
-      <Field label={t('report.layout')}>
-        <ChipGroup
-          accessibilityLabel={t('report.layout')}
-          options={REPORT_LAYOUTS}
-          getLabel={(layout) => t(`report.layouts.${layout}`)}
-          value={options.layout}
-          onChange={(layout) => changeOptions({ layout })}
-        />
-      </Field>
-      <Field label={t('report.language')}>
-        <ChipGroup
-          accessibilityLabel={t('report.language')}
-          options={LANGUAGES}
-          getLabel={(language) => t(`settings.languages.${language}`)}
-          value={options.language}
-          onChange={(language) => changeOptions({ language })}
-        />
-      </Field>
+      <LabelledChipGroup
+        label={t('report.layout')}
+        options={REPORT_LAYOUTS}
+        getLabel={(layout) => t(`report.layouts.${layout}`)}
+        value={options.layout}
+        onChange={(layout) => changeOptions({ layout })}
+      />
+      <LabelledChipGroup
+        label={t('report.language')}
+        options={LANGUAGES}
+        getLabel={(language) => t(`settings.languages.${language}`)}
+        value={options.language}
+        onChange={(language) => changeOptions({ language })}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup, Field, ListGroup, SectionHeader, ToggleRow } from '../../components';
+import { LabelledChipGroup, ListGroup, SectionHeader, ToggleRow } from '../../components';
 import { SPACING } from '../../constants/theme';
 import { APPEARANCES, LANGUAGES } from '../../diary';
 import { useCommitPreferences, usePreferences } from '../../hooks';
@@ -26,24 +26,20 @@ export function PreferenceSection() {
           onChange={(cycleTracking) => commitPreferences({ cycleTracking })}
         />
         <View style={styles.choices}>
-          <Field label={t('settings.language')}>
-            <ChipGroup
-              accessibilityLabel={t('settings.language')}
-              options={LANGUAGE_OPTIONS}
-              getLabel={(language) => t(`settings.languages.${language}`)}
-              value={preferences.language}
-              onChange={(language) => commitPreferences({ language })}
-            />
-          </Field>
-          <Field label={t('settings.appearance')}>
-            <ChipGroup
-              accessibilityLabel={t('settings.appearance')}
-              options={APPEARANCES}
-              getLabel={(appearance) => t(`settings.appearances.${appearance}`)}
-              value={preferences.appearance}
-              onChange={(appearance) => commitPreferences({ appearance })}
-            />
-          </Field>
+          <LabelledChipGroup
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            getLabel={(language) => t(`settings.languages.${language}`)}
+            value={preferences.language}
+            onChange={(language) => commitPreferences({ language })}
+          />
+          <LabelledChipGroup
+            label={t('settings.appearance')}
+            options={APPEARANCES}
+            getLabel={(appearance) => t(`settings.appearances.${appearance}`)}
+            value={preferences.appearance}
+            onChange={(appearance) => commitPreferences({ appearance })}
+          />
         </View>
       </ListGroup>
     </>

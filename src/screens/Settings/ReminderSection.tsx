@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, Notice, SectionHeader } from '../../components';
+import { ListGroup, Notice, OpenSettingsButton, SectionHeader } from '../../components';
 import type { Reminder } from '../../diary';
-import { useCommit, useServices, useStoredData } from '../../hooks';
+import { useCommit, useStoredData } from '../../hooks';
 import { ReminderRow } from './ReminderRow';
 import { useNotificationPermission } from './useNotificationPermission';
 
 export function ReminderSection() {
   const { t } = useTranslation();
-  const { deviceSettings } = useServices();
   const reminders = useStoredData((data) => data.reminders);
   const commit = useCommit();
   const { isDenied, requestPermission } = useNotificationPermission();
@@ -33,12 +32,7 @@ export function ReminderSection() {
           title={t('reminders.denied.title')}
           message={t('reminders.denied.message')}
         >
-          <Button
-            label={t('common.openSettings')}
-            variant="secondary"
-            isCompact
-            onPress={() => deviceSettings.openAppSettings()}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
       <ListGroup>
