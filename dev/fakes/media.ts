@@ -4,7 +4,7 @@ import { getFileName } from '../standIns';
 import type { ExportedFile, MediaHost, PickerSource } from './mediaHost';
 import { throwIfFailing, type OutcomeStore } from './outcomes';
 
-export interface MediaCalls {
+interface MediaCalls {
   openedPickers: PickerSource[];
   savedFiles: ExportedFile[];
   sharedFiles: ExportedFile[];

@@ -2,7 +2,7 @@ import type { LocalTime, ReminderKind } from '../../src/diary';
 import { getReminderId, type Reminders, type ReminderText } from '../../src/services';
 import type { OutcomeStore } from './outcomes';
 
-export interface ScheduledReminder {
+interface ScheduledReminder {
   kind: ReminderKind;
   time: LocalTime;
   text: ReminderText;

@@ -14,7 +14,7 @@ import { drawLetter } from './pdfs';
 import { generateSampleRecords } from './records';
 import { SAMPLE_TEXTS, type SampleTexts } from './texts';
 
-export { generateSampleRecords, type SampleRecordOptions } from './records';
+export { generateSampleRecords } from './records';
 
 const DAY_COUNTS = { week: 7, fourMonths: 131, sevenMonths: 213, tenYears: 3652 };
 

@@ -8,7 +8,7 @@ const PIXEL_FORMAT = [8, 3, 0, 0, 0];
 
 export type Rgb = [number, number, number];
 
-export interface IndexedImage {
+interface IndexedImage {
   width: number;
   height: number;
   palette: Rgb[];

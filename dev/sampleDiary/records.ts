@@ -17,7 +17,7 @@ import { createRandom } from './random';
 import { SAMPLE_TEXTS } from './texts';
 import { generateTherapy } from './therapy';
 
-export interface SampleRecordOptions {
+interface SampleRecordOptions {
   /** The number of days that the diary spans, ending yesterday. About 4% of them have no entry. */
   dayCount: number;
   today: LocalDate;

@@ -2,7 +2,7 @@ import type { DiaryDocument } from '../diary';
 
 export type AttachmentProblem = 'missing' | 'damaged' | 'passwordProtected';
 
-/** A selected document, and what became of it. */
+/** A selected document, and the result of attaching it. */
 export interface Attachment {
   document: DiaryDocument;
   /** Its number in the index, from 1. */

@@ -1,4 +1,4 @@
-export type { Attachment, AttachmentProblem } from './attachment';
+export type { Attachment } from './attachment';
 export * from './model';
 export * from './options';
 export * from './pdf/createReportPdf';

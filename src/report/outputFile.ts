@@ -7,7 +7,7 @@ const UNSAFE_CHARACTERS = /[\0- /\\:*?"<>|%#.,;&]+/g;
 /** At four bytes a character, this keeps a file name below the limit of 255 bytes. */
 const MAX_PART_LENGTH = 40;
 
-export interface OutputFile {
+interface OutputFile {
   /** Follows the patient's name in the file name. */
   label?: string;
   extension: string;

@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../hooks';
 import { Icon } from '../display/Icon';
 
 interface SwipeToDeleteProps extends PropsWithChildren {
-  /** Asks for confirmation and deletes. The row slides back when it settles. */
+  /** Asks for confirmation and deletes. The row slides back when the promise settles. */
   onDelete: () => Promise<unknown>;
 }
 

@@ -17,7 +17,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, figu
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 export function getContentColor({ colors, tones }: Theme, color: ContentColor): string {
-  return color in tones ? tones[color as Tone].foreground : colors[color as Exclude<ContentColor, Tone>];
+  const isTone = (name: ContentColor): name is Tone => name in tones;
+  return isTone(color) ? tones[color].foreground : colors[color];
 }
 
 export function AppText({ variant = 'body', color, isCentered, style, ...textProps }: AppTextProps) {

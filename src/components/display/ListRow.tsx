@@ -46,7 +46,7 @@ export function ListRow({ title, subtitle, value, icon, tone, accessory, onPress
   );
 }
 
-export function Separator() {
+function Separator() {
   return <View style={useStyles().separator} />;
 }
 

@@ -6,7 +6,7 @@ import { useFormatter, useIsLargeText } from '../../hooks';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-export interface RecordCountColumn {
+interface RecordCountColumn {
   heading: string;
   counts: RecordCounts;
 }

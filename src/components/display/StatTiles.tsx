@@ -4,7 +4,7 @@ import { useIsLargeText } from '../../hooks';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-export interface Stat {
+interface Stat {
   value: string;
   label: string;
 }

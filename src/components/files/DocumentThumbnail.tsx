@@ -6,7 +6,7 @@ import { Icon } from '../display/Icon';
 import { FileImage } from '../display/StoredImage';
 
 interface DocumentThumbnailProps {
-  /** Absolute. */
+  /** An absolute path. */
   path: string;
   mimeType: MimeType;
   isMissing?: boolean;

@@ -6,7 +6,7 @@ import { Ring } from '../display/Ring';
 const ADVANCED_PERCENT = 50;
 const MIN_SIZE_FOR_TITLE = 104;
 
-export type ReadinessStage = 'starting' | 'advanced' | 'complete';
+type ReadinessStage = 'starting' | 'advanced' | 'complete';
 
 /** An early record is blue, never amber or red: it is short, not wrong. */
 export const READINESS_TONES: Record<ReadinessStage, Tone> = {

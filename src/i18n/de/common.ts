@@ -3,7 +3,6 @@ import type { common as english } from '../en/common';
 export const common: typeof english = {
   appName: 'Semestra',
   tabs: { today: 'Heute', calendar: 'Kalender', therapy: 'Therapie', documents: 'Unterlagen', insights: 'Analysen' },
-  add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',

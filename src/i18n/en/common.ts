@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Semestra',
   tabs: { today: 'Today', calendar: 'Calendar', therapy: 'Therapy', documents: 'Documents', insights: 'Insights' },
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

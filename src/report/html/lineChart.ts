@@ -11,7 +11,7 @@ const MAX_MARKER_COUNT = 45;
 /** Longer periods are labelled with months and years. */
 const MAX_DAY_LABEL_DAY_COUNT = 300;
 
-export interface ChartPoint {
+interface ChartPoint {
   dayIndex: number;
   /** Null interrupts the line. */
   value: number | null;

@@ -5,7 +5,7 @@ import { joinParts } from './phrases';
 /** A table with more rows than this may start low on a page, because it cannot stay on one page anyway. */
 const MAX_UNBROKEN_ROW_COUNT = 35;
 
-export interface RecordColumn {
+interface RecordColumn {
   header: string;
   /** In percent of the page width. */
   width: number;

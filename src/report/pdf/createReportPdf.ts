@@ -15,7 +15,7 @@ import { drawPageLabel } from './pageLabel';
 /** The progress at which each step begins. */
 const PROGRESS = { attachments: 0, html: 0.3, printing: 0.45, merging: 0.7, saving: 0.85 };
 
-export interface ReportPdf {
+interface ReportPdf {
   file: SharedFile;
   attachments: Attachment[];
 }

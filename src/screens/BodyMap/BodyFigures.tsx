@@ -11,7 +11,7 @@ const VIEW_BOX = `${-FIGURE_WIDTH / 2} 0 ${FIGURE_WIDTH} ${FIGURE_HEIGHT}`;
 
 interface BodyFiguresProps {
   zones: readonly ZoneFrequency[];
-  /** Of one figure. Both shrink on a narrow screen. */
+  /** The width of one figure. Both figures shrink on a narrow screen. */
   maxWidth: number;
   selectedZone?: BodyZone;
   onSelectZone?: (zone: BodyZone) => void;

@@ -19,7 +19,7 @@ function listMonths(year: number): LocalMonth[] {
   return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
 }
 
-/** A year at a glance. Each month's bar shows the share of its days that have an entry. */
+/** The months of one year. Each month's bar shows the share of its days that have an entry. */
 export function MonthPicker({ month: selectedMonth, lastMonth, onSelect, onClose }: MonthPickerProps) {
   const styles = useStyles();
   const { t } = useTranslation();

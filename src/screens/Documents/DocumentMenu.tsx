@@ -52,5 +52,5 @@ export function DocumentMenu({ title, actions, isFileMissing, canTrack, onClose 
   );
 }
 
-// A `ListRow` brings its own gutter.
+// A `ListRow` has its own horizontal padding.
 const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACING.gutter } });

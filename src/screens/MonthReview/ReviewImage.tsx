@@ -21,7 +21,7 @@ function FixedText(props: AppTextProps) {
   return <AppText allowFontScaling={false} {...props} />;
 }
 
-/** The picture that leaves the phone. It must not show the user's name, weight, notes or diagnosis. */
+/** The image that is shared. It must not show the user's name, weight, notes or diagnosis. */
 export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<View> }) {
   const styles = useStyles();
   const theme = useTheme();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createPremiumEntitlement, useCommit, useServices } from '../../hooks';
 import { BillingError, type BillingFailure } from '../../services';
 
-export type PurchaseRequest = 'buy' | 'restore';
+type PurchaseRequest = 'buy' | 'restore';
 export type PurchaseProblem = BillingFailure | 'cancelled' | 'notOwned';
 
 function getFailure(error: unknown): BillingFailure {

@@ -7,7 +7,7 @@ import { RADII, SPACING } from '../../constants/theme';
 import type { ProgressPhoto } from '../../diary';
 import { createThemedStyles } from '../../hooks';
 
-/** That of a phone's camera held upright. */
+/** The aspect ratio of a phone's camera in portrait orientation. */
 const FRAME_ASPECT_RATIO = 3 / 4;
 /** Leaves room for the slider without scrolling. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.62;

@@ -9,7 +9,7 @@ function getDefaultIds(photos: readonly ProgressPhoto[]): string[] {
   return oldest && newest ? [oldest.id, newest.id] : [];
 }
 
-/** The choice of up to two of `photos`, in date order. Choosing a third releases the one chosen first. */
+/** The selection of up to two of `photos`, in date order. Selecting a third deselects the one selected first. */
 export function usePhotoPair(photos: readonly ProgressPhoto[]) {
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
 

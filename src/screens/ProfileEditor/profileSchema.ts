@@ -6,7 +6,7 @@ import { parseDecimal } from '../../utils/parseDecimal';
 import { createDecimalField, createOptionalField, createPastDateField, createTextField } from '../../forms';
 
 export type ProfileDetails = Omit<Profile, 'disclaimerAcceptedAt'>;
-export type ProfileFormValues = z.input<ReturnType<typeof createProfileSchema>>;
+type ProfileFormValues = z.input<ReturnType<typeof createProfileSchema>>;
 
 function isHeightInMetres(text: string): boolean {
   const value = parseDecimal(text);

@@ -14,7 +14,7 @@ export function useSaveDayLog(): (log: DayLog) => Promise<boolean> {
   const commitDiary = useCommitDiary();
   const [newEntryId] = useState(createId);
 
-  // Hours, class and type are carried over from an earlier day, so the toast is where she notices them.
+  // Hours, class and type are carried over from an earlier day, so the toast is where the user notices them.
   function describeCompression({ compressionWorn, compressionHours, compressionClass, garmentType }: DayLog) {
     if (!compressionWorn) {
       return [t('quickLog.saved.notWorn')];

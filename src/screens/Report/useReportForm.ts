@@ -26,7 +26,7 @@ export function useReportForm() {
   const requestConfirmation = useConfirmation();
 
   const [defaults] = useState(() => createDefaultReportOptions(diary, today, language));
-  // The field stays after the name is saved, so that she can correct it.
+  // The field stays after the name is saved, so that the user can correct it.
   const [asksForName] = useState(diary.profile.fullName === null);
   const [choices, setChoices] = useState(defaults);
   const schema = createReportSchema(t, today);
@@ -54,7 +54,7 @@ export function useReportForm() {
     });
   }
 
-  /** Saves a typed name. Resolves with null when the input is invalid, the save fails, or she wants to add a name. */
+  /** Saves a typed name. Resolves with null when the input is invalid, the save fails, or the user opts to add a name. */
   async function submitForm({ expectsName }: { expectsName: boolean }): Promise<ReportModel | null> {
     if (!(await form.trigger(undefined, { shouldFocus: true }))) {
       return null;

@@ -6,7 +6,7 @@ import { createCsvFiles, createExcelFile, createReportPdf, type Attachment, type
 import type { SharedFile } from '../../services';
 import type { ReportFormState } from './useReportForm';
 
-export type ReportTask = 'sharePdf' | 'previewPdf' | 'excel' | 'csv';
+type ReportTask = 'sharePdf' | 'previewPdf' | 'excel' | 'csv';
 
 interface TaskProgressState {
   output: 'pdf' | 'spreadsheet';
@@ -18,7 +18,7 @@ interface TaskResult {
   attachments: Attachment[];
 }
 
-/** Creates the files of one task at a time, and hands them to the share sheet or the viewer. */
+/** Creates the files of one task at a time, and passes them to the share sheet or the viewer. */
 export function useReportTask(submitForm: ReportFormState['submitForm']) {
   const { t } = useTranslation();
   const navigation = useNavigation();

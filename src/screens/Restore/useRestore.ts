@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { applyBackup, discardBackup, inspectBackup, type BackupFailure, type StagedBackup } from '../../backup';
 import { getBackupFailure, useServices, useStore } from '../../hooks';
 
-export type RestoreState =
+type RestoreState =
   | { status: 'idle' }
   | { status: 'checking'; fraction: number }
   | { status: 'refused'; reason: BackupFailure }
