@@ -28,12 +28,14 @@ beforeAll(async () => {
   archive = await saveBackup(await createExamplePhone());
 });
 
-const withData = (edit) => () => editData(archive, edit);
-const withEntries = (edit) => () => editEntries(archive, edit);
-const withRecords = (table, length, createRecord) =>
-  withData((data) => data[table].push(...Array.from({ length }, createRecord)));
-const withDailyRecords = (table, createRecord) =>
-  withData((data) => data[table].unshift(...listDates(getWindowEndingAt('2026-12-31', 10_000)).map(createRecord)));
+const createDataEdit = (edit) => () => editData(archive, edit);
+const createEntriesEdit = (edit) => () => editEntries(archive, edit);
+const createRecordsEdit = (table, length, createRecord) =>
+  createDataEdit((data) => data[table].push(...Array.from({ length }, createRecord)));
+const createDailyRecordsEdit = (table, createRecord) =>
+  createDataEdit((data) =>
+    data[table].unshift(...listDates(getWindowEndingAt('2026-12-31', 10_000)).map(createRecord)),
+  );
 
 test.each([
   ['an empty file', 'notBackup', () => ''],
@@ -45,52 +47,68 @@ test.each([
   [
     '../ in an entry name',
     'damaged',
-    withEntries((entries) => (entries['../../../../Documents/a.pdf'] = strToU8('x'))),
+    createEntriesEdit((entries) => (entries['../../../../Documents/a.pdf'] = strToU8('x'))),
   ],
-  ['a newer version', 'newerVersion', withData((data) => Object.assign(data, { schemaVersion: 2, dayEntries: {} }))],
-  ['a listed file that is absent', 'missingFile', withEntries((entries) => delete entries['files/letter.pdf'])],
-  ['a changed file', 'checksumMismatch', withEntries((entries) => (entries['files/letter.pdf'] = strToU8('x')))],
-  ["../ in a record's path", 'invalidData', withData((data) => (data.documents[0].filePath = 'files/../../a.pdf'))],
-  ['../ in the list of files', 'invalidData', withData((data) => (data.files[0].path = '../letter.pdf'))],
-  ['a file without a checksum', 'invalidData', withData((data) => data.files.pop())],
-  ['an absent table', 'invalidData', withData((data) => delete data.therapySessions)],
-  ['an impossible date', 'invalidData', withData((data) => (data.dayEntries[2].date = '2027-02-30'))],
-  ['a number as text', 'invalidData', withData((data) => (data.weightEntries[0].weightKg = '93,5'))],
-  ['a duplicated id', 'invalidData', withData((data) => (data.dayEntries[1].id = 'entry-a'))],
-  ['two entries of one date', 'invalidData', withData((data) => (data.dayEntries[1].date = '2027-01-30'))],
+  [
+    'a newer version',
+    'newerVersion',
+    createDataEdit((data) => Object.assign(data, { schemaVersion: 2, dayEntries: {} })),
+  ],
+  ['a listed file that is absent', 'missingFile', createEntriesEdit((entries) => delete entries['files/letter.pdf'])],
+  ['a changed file', 'checksumMismatch', createEntriesEdit((entries) => (entries['files/letter.pdf'] = strToU8('x')))],
+  [
+    "../ in a record's path",
+    'invalidData',
+    createDataEdit((data) => (data.documents[0].filePath = 'files/../../a.pdf')),
+  ],
+  ['../ in the list of files', 'invalidData', createDataEdit((data) => (data.files[0].path = '../letter.pdf'))],
+  ['a file without a checksum', 'invalidData', createDataEdit((data) => data.files.pop())],
+  ['an absent table', 'invalidData', createDataEdit((data) => delete data.therapySessions)],
+  ['an impossible date', 'invalidData', createDataEdit((data) => (data.dayEntries[2].date = '2027-02-30'))],
+  ['a number as text', 'invalidData', createDataEdit((data) => (data.weightEntries[0].weightKg = '93,5'))],
+  ['a duplicated id', 'invalidData', createDataEdit((data) => (data.dayEntries[1].id = 'entry-a'))],
+  ['two entries of one date', 'invalidData', createDataEdit((data) => (data.dayEntries[1].date = '2027-01-30'))],
   [
     'two weights of one date',
     'invalidData',
-    withRecords('weightEntries', 1, () => createWeightEntry('2027-01-30', 90)),
+    createRecordsEdit('weightEntries', 1, () => createWeightEntry('2027-01-30', 90)),
   ],
   [
     'two waists of one date',
     'invalidData',
-    withRecords('measurements', 1, () => createMeasurement('2027-01-30', 'waist', 80)),
+    createRecordsEdit('measurements', 1, () => createMeasurement('2027-01-30', 'waist', 80)),
   ],
-  ['an unsorted table', 'invalidData', withData((data) => data.dayEntries.reverse())],
-  ['a dangling dayEntryId', 'invalidData', withData((data) => data.dayEntries.pop())],
-  ['a dangling prescriptionId', 'invalidData', withData((data) => data.prescriptions.pop())],
-  ['a dangling documentId', 'invalidData', withData((data) => (data.prescriptions[0].documentId = 'absent'))],
-  ['a weight of 351 kg', 'limitExceeded', withData((data) => (data.weightEntries[0].weightKg = 351))],
-  ['a note of 2,001 characters', 'limitExceeded', withData((data) => (data.dayEntries[0].note = 'x'.repeat(2001)))],
-  ['13 sessions on one day', 'limitExceeded', withRecords('therapySessions', 12, () => createSession('2027-02-01'))],
-  ['10,001 weights', 'limitExceeded', withDailyRecords('weightEntries', (date) => createWeightEntry(date, 90))],
+  ['an unsorted table', 'invalidData', createDataEdit((data) => data.dayEntries.reverse())],
+  ['a dangling dayEntryId', 'invalidData', createDataEdit((data) => data.dayEntries.pop())],
+  ['a dangling prescriptionId', 'invalidData', createDataEdit((data) => data.prescriptions.pop())],
+  ['a dangling documentId', 'invalidData', createDataEdit((data) => (data.prescriptions[0].documentId = 'absent'))],
+  ['a weight of 351 kg', 'limitExceeded', createDataEdit((data) => (data.weightEntries[0].weightKg = 351))],
+  [
+    'a note of 2,001 characters',
+    'limitExceeded',
+    createDataEdit((data) => (data.dayEntries[0].note = 'x'.repeat(2001))),
+  ],
+  [
+    '13 sessions on one day',
+    'limitExceeded',
+    createRecordsEdit('therapySessions', 12, () => createSession('2027-02-01')),
+  ],
+  ['10,001 weights', 'limitExceeded', createDailyRecordsEdit('weightEntries', (date) => createWeightEntry(date, 90))],
   [
     '10,001 measurements',
     'limitExceeded',
-    withDailyRecords('measurements', (date) => createMeasurement(date, 'hips', 90)),
+    createDailyRecordsEdit('measurements', (date) => createMeasurement(date, 'hips', 90)),
   ],
   [
     '2,001 prescriptions',
     'limitExceeded',
-    withRecords('prescriptions', 2000, () => createPrescription('2027-02-01', '2027-03-01')),
+    createRecordsEdit('prescriptions', 2000, () => createPrescription('2027-02-01', '2027-03-01')),
   ],
-  ['2,001 files', 'limitExceeded', withRecords('documents', 1999, () => createDocument('2027-02-01'))],
+  ['2,001 files', 'limitExceeded', createRecordsEdit('documents', 1999, () => createDocument('2027-02-01'))],
   [
     'files above 2 GB',
     'limitExceeded',
-    withRecords('documents', 103, () => createDocument('2027-02-01', { sizeBytes: 20 * MEGABYTE })),
+    createRecordsEdit('documents', 103, () => createDocument('2027-02-01', { sizeBytes: 20 * MEGABYTE })),
   ],
 ])('%s is refused as %s, and nothing changes', async (_, expectedReason, createArchive) => {
   const phone = await createExamplePhone();

@@ -12,11 +12,11 @@ test('gaps include both ends of the range', () => {
 });
 
 describe('the gap analysis', () => {
-  const analyze = (therapyStartDate, pattern) =>
+  const analyzePattern = (therapyStartDate, pattern) =>
     analyzeGaps({ ...createDiaryFromPattern(pattern), profile: createProfile({ therapyStartDate }) }, TODAY);
 
   test('separates the days before the first entry', () => {
-    expect(analyze('2027-06-01', 'WW..W.')).toEqual({
+    expect(analyzePattern('2027-06-01', 'WW..W.')).toEqual({
       dayCount: 16,
       documentedDayCount: 3,
       missingDayCount: 13,
@@ -27,28 +27,32 @@ describe('the gap analysis', () => {
   });
 
   test('does not count an empty today', () => {
-    expect(analyze('2027-06-15', 'WW.')).toMatchObject({ completenessPercent: 100, beforeDiary: null, gaps: [] });
+    expect(analyzePattern('2027-06-15', 'WW.')).toMatchObject({
+      completenessPercent: 100,
+      beforeDiary: null,
+      gaps: [],
+    });
   });
 
   test('starts at therapy start when entries precede it', () => {
-    expect(analyze('2027-06-15', 'W...W.')).toMatchObject({
+    expect(analyzePattern('2027-06-15', 'W...W.')).toMatchObject({
       beforeDiary: null,
       gaps: [{ start: '2027-06-15', end: '2027-06-15' }],
     });
   });
 
   test('has only days before the diary without entries', () => {
-    expect(analyze('2027-06-10', '')).toMatchObject({ beforeDiary: { dayCount: 7 }, gaps: [] });
+    expect(analyzePattern('2027-06-10', '')).toMatchObject({ beforeDiary: { dayCount: 7 }, gaps: [] });
   });
 
   test.each([TODAY, '2027-06-19'])('has no days when therapy starts on %s', (therapyStartDate) => {
-    const analysis = analyze(therapyStartDate, 'W');
+    const analysis = analyzePattern(therapyStartDate, 'W');
     expect(analysis).toMatchObject({ dayCount: 0, completenessPercent: null, beforeDiary: null, gaps: [] });
   });
 });
 
 describe('the forecast', () => {
-  const forecast = (pattern) => forecastCompletion(createDiaryFromPattern(pattern), TODAY);
+  const forecastPattern = (pattern) => forecastCompletion(createDiaryFromPattern(pattern), TODAY);
 
   test.each([
     ['is 173 days ahead after a full first week', 'WWWWWWW', '2027-12-07'],
@@ -63,10 +67,10 @@ describe('the forecast', () => {
     ['has no date without entries', '', null],
     ['has no date without recent entries', `W${'.'.repeat(31)}`, null],
   ])('%s', (_, pattern, date) => {
-    expect(forecast(pattern)).toMatchObject({ date, isComplete: false });
+    expect(forecastPattern(pattern)).toMatchObject({ date, isComplete: false });
   });
 
   test.each([180, 181])('is complete with %i entries', (count) => {
-    expect(forecast('W'.repeat(count))).toMatchObject({ date: null, isComplete: true, remainingEntryCount: 0 });
+    expect(forecastPattern('W'.repeat(count))).toMatchObject({ date: null, isComplete: true, remainingEntryCount: 0 });
   });
 });

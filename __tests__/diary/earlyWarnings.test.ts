@@ -3,7 +3,7 @@ import { createDiary } from '../support/records';
 import { createDiaryFromPattern, createEntriesFromList, repeatValue, TODAY } from './patterns';
 
 /** `recentDays` is padded to seven days with unlogged ones at its start. */
-function compare(baselineDays, recentDays) {
+function comparePeriods(baselineDays, recentDays) {
   const days = [...baselineDays, ...repeatValue(7 - recentDays.length, null), ...recentDays];
   return getEarlyWarnings(createDiary({ dayEntries: createEntriesFromList(days) }), TODAY);
 }
@@ -17,16 +17,16 @@ test.each([
   ['exactly 1.5', '4444444333', ['pain']],
   ['1.6', '4444443333', ['pain']],
 ])('pain that rose by %s to a mean of 5.2', (_, baselineDigits, expected) => {
-  expect(listKinds(compare(toPainDays(baselineDigits), toPainDays('55556')))).toEqual(expected);
+  expect(listKinds(comparePeriods(toPainDays(baselineDigits), toPainDays('55556')))).toEqual(expected);
 });
 
 test('a rise of exactly 1.5 warns although its floating-point difference is smaller', () => {
-  const { warnings } = compare(toPainDays('2221111111'), toPainDays('33332'));
+  const { warnings } = comparePeriods(toPainDays('2221111111'), toPainDays('33332'));
   expect(warnings).toMatchObject([{ kind: 'pain', recentValue: 2.8, baselineValue: 1.3, difference: 1.5 }]);
 });
 
 test('falling pain does not warn', () => {
-  expect(listKinds(compare(toPainDays('9999999999'), toPainDays('1111')))).toEqual([]);
+  expect(listKinds(comparePeriods(toPainDays('9999999999'), toPainDays('1111')))).toEqual([]);
 });
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
   [['mild', 'mild', 'mild', 'severe'], ['swelling']],
   [['mild', 'mild', 'moderate', 'severe'], ['swelling']],
 ])('swelling of %j after none warns of %j', (levels, expected) => {
-  expect(listKinds(compare(repeatValue(10, {}), toSwellingDays(levels)))).toEqual(expected);
+  expect(listKinds(comparePeriods(repeatValue(10, {}), toSwellingDays(levels)))).toEqual(expected);
 });
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
 });
 
 test('a calm result still has all three comparisons', () => {
-  expect(compare(toPainDays('3333333333'), toPainDays('4444')).comparisons).toMatchObject([
+  expect(comparePeriods(toPainDays('3333333333'), toPainDays('4444')).comparisons).toMatchObject([
     { kind: 'pain', baselineValue: 3, recentValue: 4, isWarning: false },
     { kind: 'swelling', baselineValue: 0, recentValue: 0, isWarning: false },
     { kind: 'compression', baselineValue: 100, recentValue: 100, isWarning: false },
@@ -54,7 +54,7 @@ test('a calm result still has all three comparisons', () => {
 });
 
 test('the series has 28 days, with null for a day without an entry', () => {
-  const [{ series }] = compare(toPainDays('3333333333'), toPainDays('4445')).comparisons;
+  const [{ series }] = comparePeriods(toPainDays('3333333333'), toPainDays('4445')).comparisons;
   expect(series).toHaveLength(28);
   expect([series[0], series[27]]).toEqual([
     { date: '2027-05-21', value: null },
@@ -82,5 +82,5 @@ test.each([
 });
 
 test('nothing warns without enough data', () => {
-  expect(compare(toPainDays('000000000'), toPainDays('9999')).warnings).toEqual([]);
+  expect(comparePeriods(toPainDays('000000000'), toPainDays('9999')).warnings).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { createDayEntries, createDayEntry, createDiary } from '../support/record
 const TODAY = '2027-03-17';
 
 describe('summarizeLastMonth', () => {
-  it('ends yesterday until today has an entry', () => {
+  test('ends yesterday until today has an entry', () => {
     const diary = createDiary({ dayEntries: createDayEntries('2027-03-16', 40) });
     expect(summarizeLastMonth(diary, TODAY)).toMatchObject({
       range: { start: '2027-02-15', end: '2027-03-16' },
@@ -12,12 +12,12 @@ describe('summarizeLastMonth', () => {
     });
   });
 
-  it('ends today once today has an entry', () => {
+  test('ends today once today has an entry', () => {
     const diary = createDiary({ dayEntries: [createDayEntry(TODAY)] });
     expect(summarizeLastMonth(diary, TODAY).range).toEqual({ start: '2027-02-16', end: '2027-03-17' });
   });
 
-  it('lists the status of each day, oldest first', () => {
+  test('lists the status of each day, oldest first', () => {
     const dayEntries = [createDayEntry('2027-03-15', { compressionWorn: false }), createDayEntry(TODAY)];
     const { days } = summarizeLastMonth(createDiary({ dayEntries }), TODAY);
     expect(days.slice(27).map(({ status }) => status)).toEqual(['notWorn', 'notLogged', 'worn']);

@@ -7,7 +7,7 @@ const drainageSessions = createSessions(4, TODAY);
 const exerciseSessions = createSessions(8, TODAY, { kind: 'exercise' });
 
 /** Without overrides, the diary is incomplete but on track in every respect. */
-function recommend(tables = {}, context = {}) {
+function computeRecommendations(tables = {}, context = {}) {
   const diary = createDiary({
     dayEntries: createDayEntries(TODAY, 40),
     therapySessions: [...drainageSessions, ...exerciseSessions],
@@ -17,12 +17,12 @@ function recommend(tables = {}, context = {}) {
   return getRecommendations(diary, TODAY, { isPremium: true, lastBackupAt: createTimestamp(0), ...context });
 }
 
-const listKinds = (tables, context = {}) => recommend(tables, context).map(({ kind }) => kind);
+const listKinds = (tables, context = {}) => computeRecommendations(tables, context).map(({ kind }) => kind);
 const getEntries = (pattern) => ({ dayEntries: createDiaryFromPattern(pattern).dayEntries });
 const risingPain = [...createDayEntries(getDateDaysAgo(7), 21), ...createDayEntries(TODAY, 7, { pain: 6 })];
 
 test('a diary that is on track needs none', () => {
-  expect(recommend()).toEqual([]);
+  expect(computeRecommendations()).toEqual([]);
 });
 
 test('a new diary asks only for the first weight and the missing profile fields', () => {
@@ -47,7 +47,7 @@ test.each([
 });
 
 test('a missing yesterday is named', () => {
-  expect(recommend(getEntries('WWWWW.W'))).toEqual([{ kind: 'logYesterday', date: '2027-06-16' }]);
+  expect(computeRecommendations(getEntries('WWWWW.W'))).toEqual([{ kind: 'logYesterday', date: '2027-06-16' }]);
 });
 
 test.each([
@@ -55,14 +55,16 @@ test.each([
   [30, [{ kind: 'backup', daysSinceBackup: 30 }]],
   [31, [{ kind: 'backup', daysSinceBackup: 31 }]],
 ])('a backup made %i days ago leads to %j', (daysAgo, expected) => {
-  expect(recommend({}, { lastBackupAt: createTimestamp(daysAgo) })).toEqual(expected);
+  expect(computeRecommendations({}, { lastBackupAt: createTimestamp(daysAgo) })).toEqual(expected);
 });
 
 test.each([
   [30, []],
   [31, [{ kind: 'backup', daysSinceBackup: null }]],
 ])('day %i of a diary without a backup leads to %j', (dayCount, expected) => {
-  expect(recommend({ dayEntries: createDayEntries(TODAY, dayCount) }, { lastBackupAt: null })).toEqual(expected);
+  expect(computeRecommendations({ dayEntries: createDayEntries(TODAY, dayCount) }, { lastBackupAt: null })).toEqual(
+    expected,
+  );
 });
 
 test('a complete record leads to the report', () => {
@@ -96,10 +98,10 @@ describe('prescriptions and early warnings', () => {
       createPrescription('2027-05-01', '2027-06-22'),
       createPrescription('2027-05-02', '2027-06-19'),
     ];
-    expect(recommend({ prescriptions: overlapping })).toMatchObject([{ status: { daysUntilExpiry: 2 } }]);
+    expect(computeRecommendations({ prescriptions: overlapping })).toMatchObject([{ status: { daysUntilExpiry: 2 } }]);
   });
 
   test('omit a prescription that expired long ago', () => {
-    expect(recommend({ prescriptions: [createPrescription('2027-01-01', '2027-03-01')] })).toEqual([]);
+    expect(computeRecommendations({ prescriptions: [createPrescription('2027-01-01', '2027-03-01')] })).toEqual([]);
   });
 });

@@ -18,7 +18,7 @@ const props = {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('opens once, however often it renders', () => {
+test('opens once, however often it renders', () => {
   render(<DateTimeDialog {...props} />);
 
   screen.rerender(<DateTimeDialog {...props} value={new Date(2027, 5, 17, 12)} onConfirm={jest.fn()} />);
@@ -26,7 +26,7 @@ it('opens once, however often it renders', () => {
   expect(open).toHaveBeenCalledTimes(1);
 });
 
-it('passes the selection to the latest onConfirm', () => {
+test('passes the selection to the latest onConfirm', () => {
   const onConfirm = jest.fn();
   render(<DateTimeDialog {...props} />);
   screen.rerender(<DateTimeDialog {...props} onConfirm={onConfirm} />);
@@ -36,7 +36,7 @@ it('passes the selection to the latest onConfirm', () => {
   expect(onConfirm).toHaveBeenCalledWith(new Date(2027, 5, 3, 12));
 });
 
-it.each(['onDismiss', 'onError'])("reports the library's %s as a dismissal", (callback) => {
+test.each(['onDismiss', 'onError'])("reports the library's %s as a dismissal", (callback) => {
   render(<DateTimeDialog {...props} />);
 
   open.mock.lastCall[0][callback]();
@@ -44,13 +44,13 @@ it.each(['onDismiss', 'onError'])("reports the library's %s as a dismissal", (ca
   expect(props.onDismiss).toHaveBeenCalledTimes(1);
 });
 
-it('uses spinners for a distant year', () => {
+test('uses spinners for a distant year', () => {
   render(<DateTimeDialog {...props} prefersYearSelection />);
 
   expect(open.mock.lastCall[0].display).toBe('spinner');
 });
 
-it('closes the dialog when unmounted', () => {
+test('closes the dialog when unmounted', () => {
   render(<DateTimeDialog {...props} />).unmount();
 
   expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');

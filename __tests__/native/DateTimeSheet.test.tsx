@@ -40,7 +40,7 @@ function renderSheet(props = {}) {
 
 beforeEach(() => jest.useFakeTimers());
 
-it('confirms the selection with Done', () => {
+test('confirms the selection with Done', () => {
   const { onConfirm } = renderSheet();
 
   fireEvent(getPicker(), 'valueChange', {}, JUNE_3);
@@ -49,7 +49,7 @@ it('confirms the selection with Done', () => {
   expect(onConfirm.mock.calls).toEqual([[JUNE_3]]);
 });
 
-it('discards the selection when closed', () => {
+test('discards the selection when closed', () => {
   const { onConfirm, onDismiss } = renderSheet();
 
   fireEvent(getPicker(), 'valueChange', {}, JUNE_3);
@@ -59,7 +59,7 @@ it('discards the selection when closed', () => {
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-it('confirms the maximum when the initial value lies after it', () => {
+test('confirms the maximum when the initial value lies after it', () => {
   const { onConfirm } = renderSheet({ maximumDate: JUNE_3 });
 
   fireEvent.press(screen.getByText('Fertig'));
@@ -67,13 +67,13 @@ it('confirms the maximum when the initial value lies after it', () => {
   expect(onConfirm).toHaveBeenCalledWith(JUNE_3);
 });
 
-it("follows the app's language and theme", () => {
+test("follows the app's language and theme", () => {
   renderSheet();
 
   expect(getPicker().props).toMatchObject({ locale: 'de_AT@fw=mon;hours=h23', themeVariant: 'dark' });
 });
 
-it.each([
+test.each([
   [{ mode: 'date' }, 'inline'],
   [{ mode: 'date', prefersYearSelection: true }, 'spinner'],
   [{ mode: 'time' }, 'spinner'],

@@ -10,13 +10,13 @@ function emitProgress(progress: number) {
   DeviceEventEmitter.emit('zipArchiveProgressEvent', { progress, filePath: '' });
 }
 
-it('zips the directory as a whole, so that entries keep their relative paths', async () => {
+test('zips the directory as a whole, so that entries keep their relative paths', async () => {
   await archiver.zip('/cache/staging', '/cache/backup.zip', jest.fn());
 
   expect(nativeModule.zipFolder).toHaveBeenCalledWith('/cache/staging', '/cache/backup.zip', -1);
 });
 
-it('reports progress while unzipping', async () => {
+test('reports progress while unzipping', async () => {
   const onProgress = jest.fn();
   nativeModule.unzip.mockImplementationOnce(async () => [0.25, 1].forEach(emitProgress));
 
@@ -25,13 +25,13 @@ it('reports progress while unzipping', async () => {
   expect(onProgress.mock.calls).toEqual([[0.25], [1]]);
 });
 
-it.each(['ERR_CORRUPT_ARCHIVE', 'ERR_UNSAFE_PATH'])('rejects when unzipping fails with %s', async (code) => {
+test.each(['ERR_CORRUPT_ARCHIVE', 'ERR_UNSAFE_PATH'])('rejects when unzipping fails with %s', async (code) => {
   nativeModule.unzip.mockRejectedValueOnce(createNativeError(code));
 
   await expect(archiver.unzip('/cache/backup.zip', '/cache/staging', jest.fn())).rejects.toThrow(code);
 });
 
-it('reports no progress after a failure', async () => {
+test('reports no progress after a failure', async () => {
   const onProgress = jest.fn();
   nativeModule.zipFolder.mockRejectedValueOnce(createNativeError('ERR_ZIP'));
   await archiver.zip('/cache/staging', '/cache/backup.zip', onProgress).catch(() => undefined);

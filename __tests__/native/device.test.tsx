@@ -17,7 +17,7 @@ jest.mock('react-native-localize', () => ({
   uses24HourClock: () => true,
 }));
 
-it("reads the phone's languages and formats", () => {
+test("reads the phone's languages and formats", () => {
   expect(deviceSettings.getLocale()).toEqual({
     languageTags: ['tr-DE', 'de-DE'],
     region: 'DE',
@@ -26,7 +26,7 @@ it("reads the phone's languages and formats", () => {
   });
 });
 
-it.each([
+test.each([
   ['playSelection', 'selection'],
   ['playSuccess', 'notificationSuccess'],
 ] as const)('%s triggers %s without overriding system settings', (method, expectedType) => {
@@ -35,7 +35,7 @@ it.each([
   expect(trigger).toHaveBeenLastCalledWith(expectedType);
 });
 
-it('captures a view without writing a file', async () => {
+test('captures a view without writing a file', async () => {
   const view = { current: null };
 
   await viewCapture.capturePng(view);
@@ -44,7 +44,7 @@ it('captures a view without writing a file', async () => {
 });
 
 describeOn('ios', () => {
-  it('blurs in the colour scheme, with a fallback for Reduce Transparency', () => {
+  test('blurs in the colour scheme, with a fallback for Reduce Transparency', () => {
     render(<NativeBlurSurface style={{}} colorScheme="dark" fallbackColor="#1E1E1E" />);
 
     expect(screen.UNSAFE_getByType(BlurView).props).toMatchObject({
@@ -55,7 +55,7 @@ describeOn('ios', () => {
 });
 
 describeOn('android', () => {
-  it('draws a plain surface instead of a blur', () => {
+  test('draws a plain surface instead of a blur', () => {
     render(<NativeBlurSurface style={{}} colorScheme="dark" fallbackColor="#1E1E1E" />);
 
     expect(screen.toJSON()).toMatchObject({ type: 'View', props: { style: [{}, { backgroundColor: '#1E1E1E' }] } });

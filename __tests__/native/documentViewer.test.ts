@@ -7,7 +7,7 @@ jest.mock('@react-native-documents/viewer', () => {
   return { ...jest.requireActual('@react-native-documents/viewer'), viewDocument: jest.fn() };
 });
 
-it('opens the file as a PDF under its title', async () => {
+test('opens the file as a PDF under its title', async () => {
   await expect(documentViewer.openPdf('/documents/1.pdf', 'Arztbrief')).resolves.toBe('opened');
   expect(viewDocument).toHaveBeenCalledWith({
     uri: 'file:///documents/1.pdf',
@@ -16,14 +16,14 @@ it('opens the file as a PDF under its title', async () => {
   });
 });
 
-it('rejects when the viewer cannot be presented', async () => {
+test('rejects when the viewer cannot be presented', async () => {
   jest.mocked(viewDocument).mockRejectedValueOnce(createNativeError('NULL_PRESENTER'));
 
   await expect(documentViewer.openPdf('/documents/1.pdf', 'Arztbrief')).rejects.toThrow('NULL_PRESENTER');
 });
 
 describeOn('android', () => {
-  it('reports that no app can display a PDF', async () => {
+  test('reports that no app can display a PDF', async () => {
     jest.mocked(viewDocument).mockRejectedValueOnce(createNativeError('UNABLE_TO_OPEN_FILE_TYPE'));
 
     await expect(documentViewer.openPdf('/documents/1.pdf', 'Arztbrief')).resolves.toBe('noViewer');
@@ -31,7 +31,7 @@ describeOn('android', () => {
 });
 
 describeOn('ios', () => {
-  it('rejects for a file that Quick Look cannot read', async () => {
+  test('rejects for a file that Quick Look cannot read', async () => {
     jest.mocked(viewDocument).mockRejectedValueOnce(createNativeError('UNABLE_TO_OPEN_FILE_TYPE'));
 
     await expect(documentViewer.openPdf('/documents/1.pdf', 'Arztbrief')).rejects.toThrow('UNABLE_TO_OPEN_FILE_TYPE');

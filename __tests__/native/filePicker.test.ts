@@ -34,14 +34,14 @@ beforeEach(() => {
 afterEach(removeDirectories);
 
 describe('picking', () => {
-  it('resolves with the name that the user knows', async () => {
+  test('resolves with the name that the user knows', async () => {
     await expect(filePicker.pickDocument()).resolves.toMatchObject({
       status: 'picked',
       file: { name: 'Arztbrief März (1).PDF' },
     });
   });
 
-  it('resolves with a copy in the directory that the next launch removes', async () => {
+  test('resolves with a copy in the directory that the next launch removes', async () => {
     const result = await filePicker.pickDocument();
 
     const path = result.status === 'picked' ? result.file.path : '';
@@ -49,19 +49,19 @@ describe('picking', () => {
     expect(readFileSync(path, 'utf8')).toBe('%PDF');
   });
 
-  it('reports a cancellation', async () => {
+  test('reports a cancellation', async () => {
     (pick as jest.Mock).mockRejectedValue(createNativeError('OPERATION_CANCELED'));
 
     await expect(filePicker.pickBackup()).resolves.toEqual({ status: 'cancelled' });
   });
 
-  it('rejects for any other picker error', async () => {
+  test('rejects for any other picker error', async () => {
     (pick as jest.Mock).mockRejectedValue(createNativeError('NULL_PRESENTER'));
 
     await expect(filePicker.pickDocument()).rejects.toThrow('NULL_PRESENTER');
   });
 
-  it('rejects and removes the partial copy when copying fails', async () => {
+  test('rejects and removes the partial copy when copying fails', async () => {
     createFile(COPY_PATH, '%P');
     (keepLocalCopy as jest.Mock).mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
@@ -69,14 +69,14 @@ describe('picking', () => {
     expect(listFileNames()).toEqual([]);
   });
 
-  it('rejects and removes the copy when moving it fails', async () => {
+  test('rejects and removes the copy when moving it fails', async () => {
     moveFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
     await expect(filePicker.pickDocument()).rejects.toThrow('ENOSPC');
     expect(listFileNames()).toEqual([]);
   });
 
-  it('keeps unrelated cache files', async () => {
+  test('keeps unrelated cache files', async () => {
     createFile(`${CachesDirectoryPath}/image_cache/thumbnail`);
 
     await filePicker.pickDocument();
@@ -85,7 +85,7 @@ describe('picking', () => {
   });
 
   describeOn('android', () => {
-    it('offers a backup whose provider reports a generic MIME type', async () => {
+    test('offers a backup whose provider reports a generic MIME type', async () => {
       await filePicker.pickBackup();
 
       expect(pick).toHaveBeenLastCalledWith({
@@ -96,7 +96,7 @@ describe('picking', () => {
   });
 
   describeOn('ios', () => {
-    it('filters backups by type identifier', async () => {
+    test('filters backups by type identifier', async () => {
       await filePicker.pickBackup();
 
       expect(pick).toHaveBeenLastCalledWith({ mode: 'import', type: ['public.zip-archive'] });
@@ -105,7 +105,7 @@ describe('picking', () => {
 });
 
 describe('saving', () => {
-  it('copies the file under its own name', async () => {
+  test('copies the file under its own name', async () => {
     (saveDocuments as jest.Mock).mockResolvedValue([{ error: null }]);
 
     await expect(filePicker.saveFile('/cache/Semestra backup.zip', 'application/zip')).resolves.toBe('saved');
@@ -117,13 +117,13 @@ describe('saving', () => {
     });
   });
 
-  it('reports a cancellation', async () => {
+  test('reports a cancellation', async () => {
     (saveDocuments as jest.Mock).mockRejectedValue(createNativeError('OPERATION_CANCELED'));
 
     await expect(filePicker.saveFile('/cache/backup.zip', 'application/zip')).resolves.toBe('cancelled');
   });
 
-  it('rejects when the library resolves with an error', async () => {
+  test('rejects when the library resolves with an error', async () => {
     (saveDocuments as jest.Mock).mockResolvedValue([{ error: 'No data was copied' }]);
 
     await expect(filePicker.saveFile('/cache/backup.zip', 'application/zip')).rejects.toThrow('No data was copied');

@@ -1,9 +1,9 @@
 import { toFilePath, toFileUri } from '../../src/services/native/fileUri';
 
-it('escapes spaces, umlauts and URI delimiters in a path', () => {
+test('escapes spaces, umlauts and URI delimiters in a path', () => {
   expect(toFileUri('/cache/März #1?100%.pdf')).toBe('file:///cache/M%C3%A4rz%20%231%3F100%25.pdf');
 });
 
-it('decodes a file URI to a path', () => {
+test('decodes a file URI to a path', () => {
   expect(toFilePath('file:///cache/Arztbrief%20M%C3%A4rz%20(1).PDF')).toBe('/cache/Arztbrief März (1).PDF');
 });

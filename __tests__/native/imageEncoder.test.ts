@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 afterEach(removeDirectories);
 
-it('requests a JPEG without metadata that is never scaled up', async () => {
+test('requests a JPEG without metadata that is never scaled up', async () => {
   await imageEncoder.encodeJpeg('/cache/scan #1.heic', 2400);
 
   expect(createResizedImage).toHaveBeenCalledWith(
@@ -32,14 +32,14 @@ it('requests a JPEG without metadata that is never scaled up', async () => {
   );
 });
 
-it('moves the result to the directory that the next launch removes', async () => {
+test('moves the result to the directory that the next launch removes', async () => {
   await expect(imageEncoder.encodeJpeg('/cache/import.tmp', 2400)).resolves.toContain(
     `${CachesDirectoryPath}/temporary/`,
   );
   expect(listFileNames()).toEqual(['image.jpg']);
 });
 
-it('rejects when the image cannot be decoded', async () => {
+test('rejects when the image cannot be decoded', async () => {
   createResizedImage.mockRejectedValue(new Error('Unable to load source image from path'));
 
   await expect(imageEncoder.encodeJpeg('/cache/import.tmp', 2400)).rejects.toThrow('Unable to load');

@@ -21,20 +21,20 @@ beforeEach(() => {
 });
 afterEach(removeDirectories);
 
-it('resolves with an unnamed file in the directory that the next launch removes', async () => {
+test('resolves with an unnamed file in the directory that the next launch removes', async () => {
   await expect(imagePicker.takePhoto()).resolves.toEqual({
     status: 'picked',
     file: { name: null, path: expect.stringContaining(`${CachesDirectoryPath}/temporary/`) },
   });
 });
 
-it('does not add a photo to the gallery', async () => {
+test('does not add a photo to the gallery', async () => {
   await imagePicker.takePhoto();
 
   expect(launchCamera).toHaveBeenCalledWith(expect.objectContaining({ saveToPhotos: false }));
 });
 
-it("removes the library's second copy of the original", async () => {
+test("removes the library's second copy of the original", async () => {
   createFile(`${CachesDirectoryPath}/rn_image_picker_lib_temp_2.jpg`);
 
   await imagePicker.pickPhoto();
@@ -42,13 +42,13 @@ it("removes the library's second copy of the original", async () => {
   expect(listFileNames()).toEqual(['import.tmp']);
 });
 
-it('requests no permission for the photo library', async () => {
+test('requests no permission for the photo library', async () => {
   await imagePicker.pickPhoto();
 
   expect(request).not.toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   [{ didCancel: true }, 'cancelled'],
   [{ errorCode: 'camera_unavailable' as const }, 'unavailable'],
   [{ errorCode: 'permission' as const }, 'denied'],
@@ -58,14 +58,14 @@ it.each([
   await expect(imagePicker.takePhoto()).resolves.toEqual({ status });
 });
 
-it('rejects when the library resolves with any other error', async () => {
+test('rejects when the library resolves with any other error', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'others', errorMessage: 'Unsupported file type' });
 
   await expect(imagePicker.pickPhoto()).rejects.toThrow('Unsupported file type');
 });
 
 describeOn('ios', () => {
-  it.each([
+  test.each([
     ['blocked' as const, 'denied'],
     ['unavailable' as const, 'unavailable'],
   ])('does not open the camera when its permission is %s', async (permission, status) => {
@@ -77,7 +77,7 @@ describeOn('ios', () => {
 });
 
 describeOn('android', () => {
-  it('opens the camera app without requesting a permission', async () => {
+  test('opens the camera app without requesting a permission', async () => {
     await imagePicker.takePhoto();
 
     expect(request).not.toHaveBeenCalled();

@@ -29,7 +29,7 @@ afterEach(() => {
   removeDirectories();
 });
 
-it('prints on white A4 pages with 36-point margins', async () => {
+test('prints on white A4 pages with 36-point margins', async () => {
   await createPdfPrinter().printHtml(HTML);
 
   expect(generatePDF).toHaveBeenLastCalledWith(
@@ -37,7 +37,7 @@ it('prints on white A4 pages with 36-point margins', async () => {
   );
 });
 
-it('gives each of two concurrent calls its own document', async () => {
+test('gives each of two concurrent calls its own document', async () => {
   const printer = createPdfPrinter();
 
   const results = [printer.printHtml('first'), printer.printHtml('second')];
@@ -45,7 +45,7 @@ it('gives each of two concurrent calls its own document', async () => {
   await expect(Promise.all(results.map(readPrintedHtml))).resolves.toEqual(['first', 'second']);
 });
 
-it('rejects and removes the partial file when printing fails', async () => {
+test('rejects and removes the partial file when printing fails', async () => {
   createFile(OUTPUT_PATH);
   jest.mocked(generatePDF).mockRejectedValueOnce(createNativeError('PDF_WRITE_FAILED'));
 
@@ -53,7 +53,7 @@ it('rejects and removes the partial file when printing fails', async () => {
   expect(listFileNames()).toEqual([]);
 });
 
-it('rejects when the library never settles', async () => {
+test('rejects when the library never settles', async () => {
   jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
 
   const outcome = createPdfPrinter()
@@ -64,7 +64,7 @@ it('rejects when the library never settles', async () => {
   await expect(outcome).resolves.toBe('generatePDF timed out after 130000 ms');
 });
 
-it('prints again after a failure', async () => {
+test('prints again after a failure', async () => {
   const printer = createPdfPrinter();
   jest.mocked(generatePDF).mockRejectedValueOnce(createNativeError('PDF_WRITE_FAILED'));
   await printer.printHtml('first').catch(() => undefined);
@@ -73,7 +73,7 @@ it('prints again after a failure', async () => {
 });
 
 describeOn('ios', () => {
-  it("overrides the document's page margin and width", async () => {
+  test("overrides the document's page margin and width", async () => {
     await expect(readPrintedHtml(createPdfPrinter().printHtml(HTML))).resolves.toMatch(
       /margin: 36pt }<\/style><style>@page { margin: 0 } html { width: 697px;.*<\/head>/,
     );
@@ -81,7 +81,7 @@ describeOn('ios', () => {
 });
 
 describeOn('android', () => {
-  it('passes the document unchanged', async () => {
+  test('passes the document unchanged', async () => {
     await expect(readPrintedHtml(createPdfPrinter().printHtml(HTML))).resolves.toBe(HTML);
   });
 });

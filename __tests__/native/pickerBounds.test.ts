@@ -4,19 +4,19 @@ const MAY = new Date(2027, 4, 1, 12);
 const JUNE = new Date(2027, 5, 1, 12);
 const JULY = new Date(2027, 6, 1, 12);
 
-it('keeps a value inside its bounds', () => {
+test('keeps a value inside its bounds', () => {
   expect(normalizeBounds({ value: JUNE, minimumDate: MAY, maximumDate: JULY }).value).toEqual(JUNE);
 });
 
-it('lowers a value after the maximum', () => {
+test('lowers a value after the maximum', () => {
   expect(normalizeBounds({ value: JULY, maximumDate: JUNE }).value).toEqual(JUNE);
 });
 
-it('raises a value before the minimum', () => {
+test('raises a value before the minimum', () => {
   expect(normalizeBounds({ value: MAY, minimumDate: JUNE }).value).toEqual(JUNE);
 });
 
-it('lowers a minimum after the maximum', () => {
+test('lowers a minimum after the maximum', () => {
   expect(normalizeBounds({ value: MAY, minimumDate: JULY, maximumDate: JUNE })).toEqual({
     value: JUNE,
     minimumDate: JUNE,

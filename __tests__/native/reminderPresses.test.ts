@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('reports a press from %s', (handler) => {
+test.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('reports a press from %s', (handler) => {
   observeReminderPresses()(listener);
 
   emitEvent(handler, 'reminder-morning');
@@ -30,7 +30,7 @@ it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('reports a press fr
   expect(listener.mock.calls).toEqual([['morning']]);
 });
 
-it('keeps a press for the first subscriber', () => {
+test('keeps a press for the first subscriber', () => {
   const subscribe = observeReminderPresses();
   emitEvent('onForegroundEvent', 'reminder-evening');
 
@@ -39,7 +39,7 @@ it('keeps a press for the first subscriber', () => {
   expect(listener.mock.calls).toEqual([['evening']]);
 });
 
-it('does not repeat a press for a later subscriber', () => {
+test('does not repeat a press for a later subscriber', () => {
   const subscribe = observeReminderPresses();
   emitEvent('onBackgroundEvent', 'reminder-evening');
   subscribe(jest.fn())();
@@ -49,7 +49,7 @@ it('does not repeat a press for a later subscriber', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('reports the same reminder again on the next day', () => {
+test('reports the same reminder again on the next day', () => {
   observeReminderPresses()(listener);
 
   emitEvent('onBackgroundEvent', 'reminder-evening');
@@ -59,7 +59,7 @@ it('reports the same reminder again on the next day', () => {
   expect(listener.mock.calls).toEqual([['evening'], ['evening']]);
 });
 
-it('stops reporting after unsubscribing', () => {
+test('stops reporting after unsubscribing', () => {
   observeReminderPresses()(listener)();
 
   emitEvent('onForegroundEvent', 'reminder-evening');
@@ -67,7 +67,7 @@ it('stops reporting after unsubscribing', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it.each([EventType.DELIVERED, EventType.DISMISSED])('ignores an event of type %d', (type) => {
+test.each([EventType.DELIVERED, EventType.DISMISSED])('ignores an event of type %d', (type) => {
   observeReminderPresses()(listener);
 
   emitEvent('onBackgroundEvent', 'reminder-evening', type);
@@ -75,7 +75,7 @@ it.each([EventType.DELIVERED, EventType.DISMISSED])('ignores an event of type %d
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('reports a cold start once when it is both the initial notification and an event', async () => {
+test('reports a cold start once when it is both the initial notification and an event', async () => {
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(LAUNCH_PRESS);
   observeReminderPresses()(listener);
 
@@ -86,7 +86,7 @@ it('reports a cold start once when it is both the initial notification and an ev
 });
 
 describeOn('android', () => {
-  it('reports a cold start whose event was dropped', async () => {
+  test('reports a cold start whose event was dropped', async () => {
     jest.mocked(notifee.getInitialNotification).mockResolvedValue(LAUNCH_PRESS);
     observeReminderPresses()(listener);
 

@@ -34,7 +34,7 @@ async function scheduleEvening() {
 afterEach(() => jest.useRealTimers());
 
 describe('permission', () => {
-  it.each([
+  test.each([
     [AuthorizationStatus.NOT_DETERMINED, 'undetermined'],
     [AuthorizationStatus.DENIED, 'denied'],
     [AuthorizationStatus.AUTHORIZED, 'granted'],
@@ -45,14 +45,14 @@ describe('permission', () => {
     await expect(reminders.getPermissionState()).resolves.toBe(expectedState);
   });
 
-  it('resolves with denied when the user refuses the request', async () => {
+  test('resolves with denied when the user refuses the request', async () => {
     nativeModule.requestPermission.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
 
     await expect(reminders.requestPermission()).resolves.toBe('denied');
   });
 
   describeOn('android', () => {
-    it('treats a blocked channel as denied', async () => {
+    test('treats a blocked channel as denied', async () => {
       nativeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
       nativeModule.isChannelBlocked.mockResolvedValueOnce(true);
 
@@ -62,15 +62,15 @@ describe('permission', () => {
 });
 
 describe('scheduling', () => {
-  it('resolves with the fixed id of the kind', async () => {
+  test('resolves with the fixed id of the kind', async () => {
     await expect(reminders.schedule('morning', '07:30', TEXT)).resolves.toBe('reminder-morning');
   });
 
-  it('repeats daily', async () => {
+  test('repeats daily', async () => {
     expect((await scheduleEvening()).trigger.repeatFrequency).toBe(RepeatFrequency.DAILY);
   });
 
-  it.each([
+  test.each([
     ['today when the time is ahead', new Date(2027, 5, 17, 19, 59), new Date(2027, 5, 17, 20)],
     ['tomorrow when the time has passed', new Date(2027, 5, 17, 20, 1), new Date(2027, 5, 18, 20)],
     ['tomorrow when the time is now', new Date(2027, 5, 17, 20), new Date(2027, 5, 18, 20)],
@@ -80,14 +80,14 @@ describe('scheduling', () => {
     expect((await scheduleEvening()).trigger.timestamp).toBe(expectedStart.getTime());
   });
 
-  it('rejects when the system refuses the notification', async () => {
+  test('rejects when the system refuses the notification', async () => {
     nativeModule.createTriggerNotification.mockRejectedValueOnce(new Error('Source is not authorized'));
 
     await expect(scheduleEvening()).rejects.toThrow('Source is not authorized');
   });
 
   describeOn('android', () => {
-    it('posts to a channel with the translated name', async () => {
+    test('posts to a channel with the translated name', async () => {
       const { notification } = await scheduleEvening();
 
       expect(nativeModule.createChannel).toHaveBeenLastCalledWith(
@@ -95,18 +95,18 @@ describe('scheduling', () => {
       );
     });
 
-    it('uses an inexact alarm', async () => {
+    test('uses an inexact alarm', async () => {
       expect((await scheduleEvening()).trigger.alarmManager).toEqual({ type: AlarmType.SET_AND_ALLOW_WHILE_IDLE });
     });
 
-    it('opens the app on a press', async () => {
+    test('opens the app on a press', async () => {
       expect((await scheduleEvening()).notification.android.pressAction).toEqual({
         id: 'default',
         launchActivity: 'default',
       });
     });
 
-    it('cancels the alarm and its notification by id', async () => {
+    test('cancels the alarm and its notification by id', async () => {
       await reminders.cancel('reminder-evening');
 
       expect(nativeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['reminder-evening']);
@@ -114,7 +114,7 @@ describe('scheduling', () => {
   });
 
   describeOn('ios', () => {
-    it('cancels by id', async () => {
+    test('cancels by id', async () => {
       await reminders.cancel('reminder-evening');
 
       expect(nativeModule.cancelNotification).toHaveBeenLastCalledWith('reminder-evening');

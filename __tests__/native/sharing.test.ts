@@ -17,7 +17,7 @@ const REPORT = { path: '/cache/Bericht März.pdf', mimeType: 'application/pdf' }
 
 beforeEach(() => open.mockResolvedValue({ success: true, message: '' }));
 
-it('shares several files together', async () => {
+test('shares several files together', async () => {
   await sharing.shareFiles([
     { path: '/cache/days.csv', mimeType: 'text/csv' },
     { path: '/cache/weights.csv', mimeType: 'text/csv' },
@@ -30,20 +30,20 @@ it('shares several files together', async () => {
   });
 });
 
-it('resolves when the share sheet is dismissed', async () => {
+test('resolves when the share sheet is dismissed', async () => {
   open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
   await expect(sharing.shareFiles([REPORT])).resolves.toBeUndefined();
 });
 
-it('rejects when sharing fails', async () => {
+test('rejects when sharing fails', async () => {
   open.mockRejectedValue(new Error('not_available'));
 
   await expect(sharing.shareFiles([REPORT])).rejects.toThrow('not_available');
 });
 
 describeOn('android', () => {
-  it('sends one file with the single-file intent', async () => {
+  test('sends one file with the single-file intent', async () => {
     await sharing.shareFiles([REPORT]);
 
     expect(open).toHaveBeenLastCalledWith({

@@ -2,11 +2,11 @@ import { render } from '@testing-library/react-native';
 import { UnavailableAdBanner } from '../../src/services/native/UnavailableAdBanner';
 import { unavailableBilling } from '../../src/services/native/unavailableBilling';
 
-it.each(['getProduct', 'buy', 'restore', 'isPremium'] as const)('rejects %s as unavailable', async (method) => {
+test.each(['getProduct', 'buy', 'restore', 'isPremium'] as const)('rejects %s as unavailable', async (method) => {
   await expect(unavailableBilling[method]()).rejects.toMatchObject({ name: 'BillingError', reason: 'unavailable' });
 });
 
-it('reports a failed banner', () => {
+test('reports a failed banner', () => {
   const onError = jest.fn();
 
   render(<UnavailableAdBanner onLoad={jest.fn()} onError={onError} />);
@@ -14,6 +14,6 @@ it('reports a failed banner', () => {
   expect(onError).toHaveBeenCalledTimes(1);
 });
 
-it('draws no banner', () => {
+test('draws no banner', () => {
   expect(render(<UnavailableAdBanner onLoad={jest.fn()} onError={jest.fn()} />).toJSON()).toBeNull();
 });

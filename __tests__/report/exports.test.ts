@@ -14,7 +14,7 @@ import {
 } from '../support/records';
 import { createModel, TODAY } from '../support/reports';
 
-const withNote = (note) => ({ dayEntries: [createDayEntry(TODAY, { note })] });
+const createNoteTables = (note) => ({ dayEntries: [createDayEntry(TODAY, { note })] });
 
 async function runExport(createFiles, tables, { localeTag = 'en-GB', ...options }) {
   const fileSystem = createFileSystem();
@@ -34,7 +34,7 @@ describe('CSV', () => {
     parse(await readCsv(label, tables, options), { bom: true, columns: true });
 
   test('starts with a byte order mark', async () => {
-    expect([...(await readCsv('Days', withNote(''))).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+    expect([...(await readCsv('Days', createNoteTables(''))).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   });
 
   test.each([
@@ -50,12 +50,12 @@ describe('CSV', () => {
     ['en-GB', ','],
     ['de-DE', ';'],
   ])('keeps a note with separators, quotes and a line break in one cell in %s', async (localeTag, delimiter) => {
-    const bytes = await readCsv('Days', withNote('Hüfte; "links",\n2×'), { localeTag });
+    const bytes = await readCsv('Days', createNoteTables('Hüfte; "links",\n2×'), { localeTag });
     expect(parse(bytes, { bom: true, columns: true, delimiter })[0].Note).toBe('Hüfte; "links",\n2×');
   });
 
   test.each(['=1+1', '-2 kg', '+49 30', '@home', ' =1+1', '\t=1+1'])('neutralizes the note %j', async (note) => {
-    expect((await readRows('Days', withNote(note)))[0].Note).toBe(`'${note}`);
+    expect((await readRows('Days', createNoteTables(note)))[0].Note).toBe(`'${note}`);
   });
 
   test('has every day exactly once', async () => {
@@ -90,7 +90,7 @@ describe('CSV', () => {
   });
 
   test('has no notes when they are switched off', async () => {
-    const tables = { ...withNote('Private'), therapySessions: [createSession(TODAY, { note: 'Private' })] };
+    const tables = { ...createNoteTables('Private'), therapySessions: [createSession(TODAY, { note: 'Private' })] };
     const files = await runExport(createCsvFiles, tables, { includesNotes: false });
     expect(files.map(({ bytes }) => bytes).join()).not.toContain('Private');
   });
@@ -118,7 +118,7 @@ describe('the Excel workbook', () => {
   }
 
   test('has one sheet for each table, named in the report’s language', async () => {
-    const xml = await readPart('workbook', withNote(''), { language: 'de' });
+    const xml = await readPart('workbook', createNoteTables(''), { language: 'de' });
     expect([...xml.matchAll(/<sheet name="([^"]+)"/g)].map(([, name]) => name)).toEqual([
       'Tage',
       'Therapieeinheiten',
@@ -129,8 +129,10 @@ describe('the Excel workbook', () => {
   });
 
   test('stores a date as a serial number with the regional date format', async () => {
-    const [, styleIndex] = (await readPart('worksheets/sheet1', withNote(''))).match(/<c r="A2" s="(\d+)"><v>46463</);
-    const cellFormats = (await readPart('styles', withNote(''))).split('<cellXfs')[1].match(/numFmtId="\d+"/g);
+    const [, styleIndex] = (await readPart('worksheets/sheet1', createNoteTables(''))).match(
+      /<c r="A2" s="(\d+)"><v>46463</,
+    );
+    const cellFormats = (await readPart('styles', createNoteTables(''))).split('<cellXfs')[1].match(/numFmtId="\d+"/g);
     expect(cellFormats[styleIndex]).toBe('numFmtId="14"');
   });
 
@@ -140,17 +142,17 @@ describe('the Excel workbook', () => {
   });
 
   test('stores a formula-like note as a shared string', async () => {
-    expect(await readPart('worksheets/sheet1', withNote('=1+1'))).toMatch(/<c r="M2" t="s"><v>\d+<\/v><\/c>/);
+    expect(await readPart('worksheets/sheet1', createNoteTables('=1+1'))).toMatch(/<c r="M2" t="s"><v>\d+<\/v><\/c>/);
   });
 
   test.each([
     ['Hüfte <img src=x>', 'Hüfte &lt;img src=x&gt;'],
     ['_x0041_', '_x005F_x0041_'],
   ])('encodes the note %s', async (note, expectedXml) => {
-    expect(await readPart('sharedStrings', withNote(note))).toContain(`<t>${expectedXml}</t>`);
+    expect(await readPart('sharedStrings', createNoteTables(note))).toContain(`<t>${expectedXml}</t>`);
   });
 
   test('sets the width of every column', async () => {
-    expect((await readPart('worksheets/sheet1', withNote(''))).match(/customWidth="1"/g)).toHaveLength(13);
+    expect((await readPart('worksheets/sheet1', createNoteTables(''))).match(/customWidth="1"/g)).toHaveLength(13);
   });
 });

@@ -35,7 +35,7 @@ async function reviewOlderBackup() {
 }
 
 async function readDayCount(app) {
-  return (await app.readStoredData()).diary.dayEntries.length;
+  return (await app.readDiary()).dayEntries.length;
 }
 
 /** Starts the app on a diary of 10 days in February and 15 in March, after replacing the value of one key. */

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../support/interactions';
-import { answerConfirmation, readDiary, setPain } from '../support/logging';
+import { answerConfirmation, getButton, pressControl, setPain } from '../support/interactions';
 import { createDayEntries, createDayEntry, createDiary, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -45,13 +44,13 @@ describe('the month', () => {
   test('disables an empty day after today', async () => {
     await openCalendar();
 
-    expect(screen.getByRole('button', { name: 'Thursday, 18 March' })).toBeDisabled();
+    expect(getButton('Thursday, 18 March')).toBeDisabled();
   });
 
   test('is the last one while no record is dated later', async () => {
     await openCalendar();
 
-    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+    expect(getButton('Next month')).toBeDisabled();
   });
 
   test('leads to an entry that is dated after today', async () => {
@@ -60,7 +59,7 @@ describe('the month', () => {
     await pressControl('Next month');
     await pressControl('Thursday, 1 April, compression worn');
 
-    expect(screen.getByRole('button', { name: 'Edit entry' })).toBeOnTheScreen();
+    expect(getButton('Edit entry')).toBeOnTheScreen();
   });
 
   test('follows the clock into the next month', async () => {
@@ -124,7 +123,7 @@ describe('a day', () => {
     await pressControl('Add session');
     await pressControl('Save');
 
-    expect(await readDiary(app)).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
+    expect(await app.readDiary()).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
   });
 
   test('keeps its sessions when the entry is deleted, and says so first', async () => {
@@ -137,7 +136,7 @@ describe('a day', () => {
     expect(screen.getByText(/Its therapy session stays in your diary/)).toBeOnTheScreen();
     await answerConfirmation('Delete this entry?', 'Delete');
 
-    expect(await readDiary(app)).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
+    expect(await app.readDiary()).toMatchObject({ dayEntries: [], therapySessions: [{ date: '2027-03-02' }] });
   });
 
   test('keeps its entry when the deletion is cancelled', async () => {
@@ -146,6 +145,6 @@ describe('a day', () => {
     await pressControl('Delete entry');
     await answerConfirmation('Delete this entry?', 'Cancel');
 
-    expect((await readDiary(app)).dayEntries).toHaveLength(1);
+    expect((await app.readDiary()).dayEntries).toHaveLength(1);
   });
 });

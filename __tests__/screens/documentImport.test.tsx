@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { JPEG_FILE, listAllFiles, PDF_FILE } from '../support/files';
-import { enterText, pressControl } from '../support/interactions';
+import { enterText, getButton, pressControl } from '../support/interactions';
 import { createDiary, createProgressPhoto } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -26,7 +26,7 @@ async function addPrescription(initialState) {
   return app;
 }
 
-const readDocuments = async (app) => (await app.readStoredData()).diary.documents;
+const readDocuments = async (app) => (await app.readDiary()).documents;
 
 describe('adding a document', () => {
   test('takes the title from the file name and the date from today', async () => {
@@ -62,7 +62,7 @@ describe('adding a document', () => {
   test('stores one record and one file when Save is tapped twice', async () => {
     const app = await openEditor();
     await chooseFile(app, PDF_FILE);
-    const saveButton = screen.getByRole('button', { name: 'Save' });
+    const saveButton = getButton('Save');
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await app.advanceTime();

@@ -78,7 +78,7 @@ describe('a document', () => {
     const app = await openList({ documents: [letter] });
     await chooseMenuAction('Delete');
     await pressControl('Cancel');
-    expect((await app.readStoredData()).diary.documents).toEqual([letter]);
+    expect((await app.readDiary()).documents).toEqual([letter]);
   });
 
   test('opens after an update has moved the app’s container', async () => {
@@ -125,7 +125,7 @@ describe('three documents after a refund', () => {
     await chooseMenuAction('Edit');
     await enterText('Title', 'First diagnosis');
     await pressControl('Save');
-    expect((await app.readStoredData()).diary.documents[0]).toEqual({ ...letter, title: 'First diagnosis' });
+    expect((await app.readDiary()).documents[0]).toEqual({ ...letter, title: 'First diagnosis' });
   });
 
   test('lead to the paywall when another is added', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openAnalysis } from '../support/insights';
-import { pressControl } from '../support/interactions';
+import { getButton, pressControl } from '../support/interactions';
 import { createDayEntries } from '../support/records';
 
 const YESTERDAY = '2027-03-16';
@@ -10,22 +10,22 @@ function createFourWeeks(baselineValues, recentValues) {
 }
 
 describe('early warnings', () => {
-  it('counts the days that are still needed', async () => {
+  test('counts the days that are still needed', async () => {
     await openAnalysis('Early warnings', { dayEntries: createDayEntries(YESTERDAY, 8) });
     expect(screen.getByRole('heading', { name: 'Log 6 more days' })).toBeOnTheScreen();
   });
 
-  it('does not offer to log today twice', async () => {
+  test('does not offer to log today twice', async () => {
     await openAnalysis('Early warnings', { dayEntries: createDayEntries('2027-03-17', 8) });
     expect(screen.queryByRole('button', { name: 'Log today' })).toBeNull();
   });
 
-  it('is calm when nothing changed', async () => {
+  test('is calm when nothing changed', async () => {
     await openAnalysis('Early warnings', { dayEntries: createFourWeeks() });
     expect(screen.getAllByText('No warning')).toHaveLength(3);
   });
 
-  it.each([
+  test.each([
     [{ pain: 5 }, '5.0 on average, up from 3.0 in the three weeks before.'],
     [{ swelling: 'moderate' }, '2.0 out of 3 on average, up from 0.0 in the three weeks before.'],
     [{ compressionWorn: false }, 'On 0% of logged days, down from 100% in the three weeks before.'],
@@ -34,7 +34,7 @@ describe('early warnings', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('names a second warning too', async () => {
+  test('names a second warning too', async () => {
     await openAnalysis('Early warnings', { dayEntries: createFourWeeks({}, { pain: 5, swelling: 'severe' }) });
     expect(screen.getByText(/three weeks before\. Your swelling rose this week\.$/)).toBeOnTheScreen();
   });
@@ -48,29 +48,29 @@ describe('body map', () => {
   ];
   const KNEE_FIGURES = 'On 2 of 10 logged days (20%). Down from 100% in the 30 days before.';
 
-  it('names the most frequent zone', async () => {
+  test('names the most frequent zone', async () => {
     await openAnalysis('Body map', { dayEntries });
     expect(screen.getByRole('heading', { name: 'Your thighs hurt most often' })).toBeOnTheScreen();
   });
 
-  it('singles out no zone in a tie', async () => {
+  test('singles out no zone in a tie', async () => {
     await openAnalysis('Body map', { dayEntries: createDayEntries(YESTERDAY, 3, { painZones: ['hips', 'knees'] }) });
     expect(screen.getByRole('heading', { name: 'Several zones hurt equally often' })).toBeOnTheScreen();
   });
 
-  it('shows the figures of a zone tapped on the figure', async () => {
+  test('shows the figures of a zone tapped on the figure', async () => {
     await openAnalysis('Body map', { dayEntries });
     fireEvent.press(screen.getByTestId('zone-back-left-knees', { includeHiddenElements: true }));
     expect(screen.getByText(KNEE_FIGURES)).toBeOnTheScreen();
   });
 
-  it('shows the figures of a zone tapped in the ranking', async () => {
+  test('shows the figures of a zone tapped in the ranking', async () => {
     await openAnalysis('Body map', { dayEntries });
     await pressControl(/^Knees/, 'radio');
     expect(screen.getByText(KNEE_FIGURES)).toBeOnTheScreen();
   });
 
-  it('says how many entries the trend arrows need', async () => {
+  test('says how many entries the trend arrows need', async () => {
     await openAnalysis('Body map', { dayEntries: createDayEntries(YESTERDAY, 3, { painZones: ['hips'] }) });
     expect(screen.getByText(/need 7 entries .* You have 3 and 0\.$/)).toBeOnTheScreen();
   });
@@ -83,29 +83,29 @@ describe('trigger radar', () => {
   ];
   const queryRadarLegend = () => screen.queryByText('With the factor', { includeHiddenElements: true });
 
-  it('states the strongest link', async () => {
+  test('states the strongest link', async () => {
     await openAnalysis('Trigger radar', { dayEntries });
     expect(screen.getByRole('heading', { name: 'Pain is 4.0 higher on hot days' })).toBeOnTheScreen();
   });
 
-  it('shows the day counts of both groups', async () => {
+  test('shows the day counts of both groups', async () => {
     await openAnalysis('Trigger radar', { dayEntries });
     expect(screen.getByText('Hot · 5 days')).toBeOnTheScreen();
     expect(screen.getByText('Not hot · 6 days')).toBeOnTheScreen();
   });
 
-  it('draws the radar when all three factors qualify', async () => {
+  test('draws the radar when all three factors qualify', async () => {
     await openAnalysis('Trigger radar', { dayEntries }, { preferences: { cycleTracking: true } });
     expect(queryRadarLegend()).not.toBeNull();
   });
 
-  it('has no period factor and no radar while cycle tracking is off', async () => {
+  test('has no period factor and no radar while cycle tracking is off', async () => {
     await openAnalysis('Trigger radar', { dayEntries });
     expect(screen.queryByText(/period/i)).toBeNull();
     expect(queryRadarLegend()).toBeNull();
   });
 
-  it('names only the group that lacks days', async () => {
+  test('names only the group that lacks days', async () => {
     await openAnalysis('Trigger radar', { dayEntries: dayEntries.slice(0, -1) });
     expect(screen.getByText('Still needed: 1 more hot day.')).toBeOnTheScreen();
   });
@@ -114,32 +114,32 @@ describe('trigger radar', () => {
 describe('gaps and forecast', () => {
   const dayEntries = [...createDayEntries('2027-03-08', 4), ...createDayEntries(YESTERDAY, 5)];
 
-  it('forecasts the 180th day', async () => {
+  test('forecasts the 180th day', async () => {
     await openAnalysis('Gaps and forecast', { dayEntries: createDayEntries(YESTERDAY, 170) });
     expect(screen.getByRole('heading', { name: 'You should reach 180 days around 27 March' })).toBeOnTheScreen();
   });
 
-  it('replaces the forecast from 180 entries on', async () => {
+  test('replaces the forecast from 180 entries on', async () => {
     await openAnalysis('Gaps and forecast', { dayEntries: createDayEntries(YESTERDAY, 180) });
     expect(screen.getByRole('heading', { name: 'You have reached 180 days' })).toBeOnTheScreen();
   });
 
-  it('lists the days before the first entry separately', async () => {
+  test('lists the days before the first entry separately', async () => {
     await openAnalysis('Gaps and forecast', { dayEntries });
     expect(screen.getByText('63 days before you began this diary')).toBeOnTheScreen();
   });
 
-  it('opens the latest day of a gap for logging', async () => {
+  test('opens the latest day of a gap for logging', async () => {
     await openAnalysis('Gaps and forecast', { dayEntries });
     await pressControl(/9 Mar – 11 Mar/);
-    expect(screen.getByRole('button', { name: /11 March/ })).toBeOnTheScreen();
+    expect(getButton(/11 March/)).toBeOnTheScreen();
   });
 });
 
 describe('30-day review', () => {
   const dayEntries = createDayEntries(YESTERDAY, 12, { note: 'Private note' });
 
-  it('shares a PNG named after its last day', async () => {
+  test('shares a PNG named after its last day', async () => {
     const app = await openAnalysis('30-day review', { dayEntries });
     await pressControl('Share as image');
     expect(app.controls.calls.sharedFiles).toMatchObject([
@@ -147,14 +147,14 @@ describe('30-day review', () => {
     ]);
   });
 
-  it('leaves name, weight, notes and diagnosis out of the image', async () => {
+  test('leaves name, weight, notes and diagnosis out of the image', async () => {
     const profile = { fullName: 'Test Name', stage: 'II' };
     const weightEntries = [{ id: 'weight', date: YESTERDAY, weightKg: 93.5 }];
     await openAnalysis('30-day review', { profile, dayEntries, weightEntries });
     expect(screen.getByTestId('review-image')).not.toHaveTextContent(/Test Name|93|Private note|lip|stage/i);
   });
 
-  it.each([{ disk: 'full' }, { sharing: 'fail' }])('reports a failure with %j', async (outcomes) => {
+  test.each([{ disk: 'full' }, { sharing: 'fail' }])('reports a failure with %j', async (outcomes) => {
     const app = await openAnalysis('30-day review', { dayEntries });
     app.controls.setOutcomes(outcomes);
     await pressControl('Share as image');

@@ -6,12 +6,12 @@ import { createDayEntries, createProgressPhoto } from '../support/records';
 const dayEntries = createDayEntries('2027-03-16', 28, { painZones: ['knees'] });
 
 describe('for a free user', () => {
-  it('shows seven locked cards', async () => {
+  test('shows seven locked cards', async () => {
     await openInsights({}, { premium: false });
     expect(screen.getAllByRole('button', { name: /Premium/ })).toHaveLength(7);
   });
 
-  it('draws the same cards whatever the diary holds', async () => {
+  test('draws the same cards whatever the diary holds', async () => {
     const listCardTexts = () =>
       screen
         .getAllByRole('button', { name: /Premium/ })
@@ -26,7 +26,7 @@ describe('for a free user', () => {
     expect(listCardTexts()).toEqual(textsWithoutEntries);
   });
 
-  it.each([/Body map/, 'Report'])('opens the paywall from %s', async (name) => {
+  test.each([/Body map/, 'Report'])('opens the paywall from %s', async (name) => {
     await openInsights({}, { premium: false });
     await pressControl(name);
     expect(screen.getByRole('heading', { name: 'Semestra Premium' })).toBeOnTheScreen();
@@ -34,7 +34,7 @@ describe('for a free user', () => {
 });
 
 describe('for a premium user', () => {
-  it('says on each card what an empty diary still needs', async () => {
+  test('says on each card what an empty diary still needs', async () => {
     await openInsights();
     for (const text of [
       'Log 14 more days',
@@ -49,7 +49,7 @@ describe('for a premium user', () => {
     }
   });
 
-  it.each([
+  test.each([
     [['2027-03-01'], 'Add 1 more photo to compare'],
     [['2027-03-01', '2027-03-01'], 'Your photos are from one day'],
     [['2027-03-01', '2027-03-04', '2027-03-10'], 'Your photos span 10 days'],
@@ -62,7 +62,7 @@ describe('for a premium user', () => {
     ['without entries', {}],
     ['with entries', { dayEntries }],
   ])('%s', (_description, tables) => {
-    it.each(['Early warnings', 'Body map', 'Trigger radar', 'Gaps and forecast', 'Prescriptions', '30-day review'])(
+    test.each(['Early warnings', 'Body map', 'Trigger radar', 'Gaps and forecast', 'Prescriptions', '30-day review'])(
       'repeats the disclaimer on the screen "%s"',
       async (name) => {
         await openAnalysis(name, tables);

@@ -25,7 +25,7 @@ test('follows the language of the phone', async () => {
 test('starts a diary with defaults when the optional fields are left empty', async () => {
   const app = await openProfileSetup();
   await pressControl('Start my diary');
-  expect((await app.readStoredData()).diary.profile).toEqual({
+  expect((await app.readDiary()).profile).toEqual({
     fullName: null,
     heightCm: null,
     birthDate: null,
@@ -40,7 +40,7 @@ test('stores a height typed with a decimal comma and spaces', async () => {
   const app = await openProfileSetup();
   await enterText('Height', ' 165,5 ');
   await pressControl('Start my diary');
-  expect((await app.readStoredData()).diary.profile.heightCm).toBe(165.5);
+  expect((await app.readDiary()).profile.heightCm).toBe(165.5);
 });
 
 test('asks for centimetres when the height is typed in metres', async () => {
@@ -48,7 +48,7 @@ test('asks for centimetres when the height is typed in metres', async () => {
   await enterText('Height', '1,65');
   await pressControl('Start my diary');
   expect(screen.getByText('Enter your height in centimetres, for example 165.')).toBeOnTheScreen();
-  expect((await app.readStoredData()).diary).toBeNull();
+  expect(await app.readDiary()).toBeNull();
 });
 
 test('names the limit as soon as the name is too long', async () => {
@@ -87,5 +87,5 @@ test('edits the profile from Settings', async () => {
   await pressControl(/^Profile/);
   await pressControl('Stage II', 'radio');
   await pressControl('Save');
-  expect((await app.readStoredData()).diary.profile.stage).toBe('II');
+  expect((await app.readDiary()).profile.stage).toBe('II');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { JPEG_FILE, listAllFiles } from '../support/files';
-import { pressControl } from '../support/interactions';
+import { getButton, pressControl } from '../support/interactions';
 import { createDiary, createProgressPhoto } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -19,7 +19,7 @@ async function openPhotos(progressPhotos, initialState = {}) {
   return app;
 }
 
-const readPhotos = async (app) => (await app.readStoredData()).diary.progressPhotos;
+const readPhotos = async (app) => (await app.readDiary()).progressPhotos;
 const getSelectedNames = () =>
   screen.getAllByRole('checkbox', { checked: true }).map(({ props }) => props.accessibilityLabel);
 
@@ -77,7 +77,7 @@ test('releases the first choice when a third photo is selected', async () => {
 test('needs two selected photos for a comparison', async () => {
   await openPhotos(threePhotos);
   await pressControl('14 March 2027, Thighs', 'checkbox');
-  expect(screen.getByRole('button', { name: '1 of 2 selected' })).toBeDisabled();
+  expect(getButton('1 of 2 selected')).toBeDisabled();
 });
 
 test('compares the earlier photo with the later one, whichever was selected first', async () => {

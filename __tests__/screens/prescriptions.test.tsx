@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openAnalysis } from '../support/insights';
-import { enterText, pressControl } from '../support/interactions';
+import { enterDate, enterText, getButton, pressControl } from '../support/interactions';
 import { createDiary, createDocument, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -9,12 +9,6 @@ const linkedSession = createSession('2027-02-09', { prescriptionId: prescription
 const unlinkedSessions = [createSession('2027-03-02'), createSession('2027-03-09')];
 
 const openTracker = (tables) => openAnalysis('Prescriptions', tables);
-const readDiary = async (app) => (await app.readStoredData()).diary;
-
-async function enterDate(app, label, date) {
-  await pressControl(new RegExp(`^${label}:`));
-  await app.pickDate(date);
-}
 
 async function enterNewPrescription(tables) {
   const app = await openTracker(tables);
@@ -26,7 +20,7 @@ async function enterNewPrescription(tables) {
 }
 
 describe('the tracker', () => {
-  it.each([
+  test.each([
     ['2027-03-24', 'Expires in 7 days'],
     ['2027-03-18', 'Expires tomorrow'],
     ['2027-03-17', 'Expires today'],
@@ -36,24 +30,24 @@ describe('the tracker', () => {
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
 
-  it('counts the units that are left', async () => {
+  test('counts the units that are left', async () => {
     await openTracker({ prescriptions: [prescription], therapySessions: [linkedSession] });
     expect(screen.getByRole('heading', { name: 'Your current prescription has 9 units left' })).toBeOnTheScreen();
   });
 
-  it('leads with the prescription in use, not its follow-up', async () => {
+  test('leads with the prescription in use, not its follow-up', async () => {
     const followUp = createPrescription('2027-03-15', '2027-06-15', { unitsPrescribed: 6 });
     await openTracker({ prescriptions: [prescription, followUp], therapySessions: [linkedSession] });
     expect(screen.getByText('1 of 10 units used. Valid until 30 April.')).toBeOnTheScreen();
   });
 
-  it('leads with an expiring prescription although a later one exists', async () => {
+  test('leads with an expiring prescription although a later one exists', async () => {
     const expiring = createPrescription('2027-01-01', '2027-03-20', { unitsPrescribed: 4 });
     await openTracker({ prescriptions: [expiring, prescription] });
     expect(screen.getByRole('heading', { name: '4 units are about to expire' })).toBeOnTheScreen();
   });
 
-  it('opens a linked session in its editor', async () => {
+  test('opens a linked session in its editor', async () => {
     await openTracker({ prescriptions: [prescription], therapySessions: [linkedSession] });
     await pressControl('Unit 1, 9 Feb');
     expect(screen.getByRole('heading', { name: 'Edit session' })).toBeOnTheScreen();
@@ -63,56 +57,56 @@ describe('the tracker', () => {
 describe('tracking a document', () => {
   const document = createDocument('2027-03-01', { title: 'March slip', category: 'prescription' });
 
-  it('prefills the document and its date', async () => {
+  test('prefills the document and its date', async () => {
     await renderApp({ diary: createDiary({ documents: [document] }), premium: true });
     await pressControl('Documents', 'tab');
     await pressControl('Options for March slip');
     await pressControl('Track prescription');
-    expect(screen.getByRole('button', { name: 'Issued on: 1 March 2027' })).toBeOnTheScreen();
+    expect(getButton('Issued on: 1 March 2027')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'March slip · 1 March' })).toBeChecked();
   });
 });
 
 describe('adding a prescription', () => {
-  it('stores the entered values', async () => {
+  test('stores the entered values', async () => {
     const app = await enterNewPrescription();
     await pressControl('Save');
-    expect((await readDiary(app)).prescriptions).toMatchObject([
+    expect((await app.readDiary()).prescriptions).toMatchObject([
       { unitsPrescribed: 6, issuedDate: '2027-03-01', validUntil: '2027-05-31', documentId: null },
     ]);
   });
 
-  it('stores one record when Save is tapped twice', async () => {
+  test('stores one record when Save is tapped twice', async () => {
     const app = await enterNewPrescription();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
+    const saveButton = getButton('Save');
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
     await app.advanceTime();
-    expect((await readDiary(app)).prescriptions).toHaveLength(1);
+    expect((await app.readDiary()).prescriptions).toHaveLength(1);
   });
 
-  it('links the unlinked sessions of its period', async () => {
+  test('links the unlinked sessions of its period', async () => {
     await enterNewPrescription({ therapySessions: unlinkedSessions });
     await pressControl('Save');
     expect(await screen.findByText('2 linked sessions')).toBeOnTheScreen();
   });
 
-  it('links no session when the offer is switched off', async () => {
+  test('links no session when the offer is switched off', async () => {
     const app = await enterNewPrescription({ therapySessions: unlinkedSessions });
     await pressControl('Link 2 sessions', 'switch');
     await pressControl('Save');
-    expect((await readDiary(app)).therapySessions).toEqual(unlinkedSessions);
+    expect((await app.readDiary()).therapySessions).toEqual(unlinkedSessions);
   });
 
-  it('stores the chosen document', async () => {
+  test('stores the chosen document', async () => {
     const document = createDocument('2027-03-01', { title: 'March slip', category: 'prescription' });
     const app = await enterNewPrescription({ documents: [document] });
     await pressControl('March slip · 1 March', 'radio');
     await pressControl('Save');
-    expect((await readDiary(app)).prescriptions[0].documentId).toBe(document.id);
+    expect((await app.readDiary()).prescriptions[0].documentId).toBe(document.id);
   });
 
-  it('does not offer the document of another prescription', async () => {
+  test('does not offer the document of another prescription', async () => {
     const document = createDocument('2027-02-01', { category: 'prescription' });
     await enterNewPrescription({
       documents: [document],
@@ -121,7 +115,7 @@ describe('adding a prescription', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['0', 'Enter a value from 1 to 200.'],
     ['201', 'Enter a value from 1 to 200.'],
     ['2,5', 'Enter a whole number.'],
@@ -133,7 +127,7 @@ describe('adding a prescription', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('requires the end of validity', async () => {
+  test('requires the end of validity', async () => {
     await openTracker();
     await pressControl('Add prescription');
     await enterText('Prescribed units', '6');
@@ -141,20 +135,20 @@ describe('adding a prescription', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Please fill this in.');
   });
 
-  it('rejects an end of validity before the issue date', async () => {
+  test('rejects an end of validity before the issue date', async () => {
     const app = await enterNewPrescription();
     await enterDate(app, 'Valid until', '2027-02-28');
     expect(screen.getByRole('alert')).toHaveTextContent('Choose the issue date or a later one.');
   });
 
-  it('clears that error when the issue date is corrected', async () => {
+  test('clears that error when the issue date is corrected', async () => {
     const app = await enterNewPrescription();
     await enterDate(app, 'Valid until', '2027-02-28');
     await enterDate(app, 'Issued on', '2027-02-28');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  it('keeps the input when the disk is full', async () => {
+  test('keeps the input when the disk is full', async () => {
     const app = await enterNewPrescription();
     app.controls.setOutcomes({ disk: 'full' });
     await pressControl('Save');
@@ -162,7 +156,7 @@ describe('adding a prescription', () => {
     expect(screen.getByLabelText('Prescribed units')).toHaveDisplayValue('6');
   });
 
-  it('asks before Close discards the input', async () => {
+  test('asks before Close discards the input', async () => {
     await enterNewPrescription();
     await pressControl('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -177,23 +171,23 @@ describe('a stored prescription', () => {
     return app;
   }
 
-  it('is edited in place', async () => {
+  test('is edited in place', async () => {
     const app = await openEditor();
     await enterText('Prescribed units', '12');
     await pressControl('Save');
-    expect((await readDiary(app)).prescriptions).toEqual([{ ...prescription, unitsPrescribed: 12 }]);
+    expect((await app.readDiary()).prescriptions).toEqual([{ ...prescription, unitsPrescribed: 12 }]);
   });
 
-  it('links further sessions only on request', async () => {
+  test('links further sessions only on request', async () => {
     await openEditor();
     expect(screen.getByRole('switch', { name: 'Link 2 sessions' })).not.toBeChecked();
   });
 
-  it('is deleted after confirmation, and its sessions stay', async () => {
+  test('is deleted after confirmation, and its sessions stay', async () => {
     const app = await openEditor();
     await pressControl('Delete prescription');
     await pressControl('Delete');
-    expect(await readDiary(app)).toMatchObject({
+    expect(await app.readDiary()).toMatchObject({
       prescriptions: [],
       therapySessions: [{ ...linkedSession, prescriptionId: null }, ...unlinkedSessions],
     });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { enterText, pressControl } from '../support/interactions';
-import { readDiary, setPain } from '../support/logging';
+import { enterText, pressControl, setPain } from '../support/interactions';
 import { createDayEntry, createDiary, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -9,7 +8,7 @@ import { renderApp } from '../support/renderApp';
 const assureFocusedInputVisible = jest.fn();
 Object.assign(ScrollView.prototype, { assureFocusedInputVisible });
 
-async function openQuickLog(tables = {}) {
+async function openLogWithPain(tables = {}) {
   const app = await renderApp({ diary: createDiary({ dayEntries: [createDayEntry('2027-03-16')], ...tables }) });
   await pressControl('Log today');
   await setPain(0);
@@ -18,11 +17,11 @@ async function openQuickLog(tables = {}) {
 
 async function saveSessions(app) {
   await pressControl('Save');
-  return (await readDiary(app)).therapySessions;
+  return (await app.readDiary()).therapySessions;
 }
 
 test('each session has its own duration and note', async () => {
-  const app = await openQuickLog();
+  const app = await openLogWithPain();
   await pressControl('Add session: Drainage');
   await pressControl('Add session: Exercise');
   await enterText('Duration, session 1', '60');
@@ -36,7 +35,7 @@ test('each session has its own duration and note', async () => {
 
 test('removing a row deletes that session and leaves the next one unchanged', async () => {
   const exercise = createSession('2027-03-17', { kind: 'exercise', durationMin: 20, note: 'Walk' });
-  const app = await openQuickLog({ therapySessions: [createSession('2027-03-17'), exercise] });
+  const app = await openLogWithPain({ therapySessions: [createSession('2027-03-17'), exercise] });
 
   await pressControl('Remove session 1: Lymphatic drainage');
 
@@ -44,7 +43,7 @@ test('removing a row deletes that session and leaves the next one unchanged', as
 });
 
 test('a duration outside the range names the range and saves nothing', async () => {
-  const app = await openQuickLog();
+  const app = await openLogWithPain();
   await pressControl('Add session: Exercise');
   await enterText('Duration, session 1', '0');
 
@@ -54,7 +53,7 @@ test('a duration outside the range names the range and saves nothing', async () 
 });
 
 test('a thirteenth session names the limit and adds no row', async () => {
-  await openQuickLog({ therapySessions: Array.from({ length: 12 }, () => createSession('2027-03-17')) });
+  await openLogWithPain({ therapySessions: Array.from({ length: 12 }, () => createSession('2027-03-17')) });
 
   await pressControl('Add session: Exercise');
 
@@ -63,7 +62,7 @@ test('a thirteenth session names the limit and adds no row', async () => {
 });
 
 test('a drainage row has no prescription field without prescriptions', async () => {
-  await openQuickLog();
+  await openLogWithPain();
 
   await pressControl('Add session: Drainage');
 
@@ -73,7 +72,7 @@ test('a drainage row has no prescription field without prescriptions', async () 
 test('a second drainage row takes the next prescription once the first has used the last unit', async () => {
   const older = createPrescription('2027-02-01', '2027-04-01', { unitsPrescribed: 1 });
   const newer = createPrescription('2027-03-01', '2027-05-01');
-  const app = await openQuickLog({ prescriptions: [older, newer] });
+  const app = await openLogWithPain({ prescriptions: [older, newer] });
 
   await pressControl('Add session: Drainage');
   await pressControl('Add session: Drainage');
@@ -82,7 +81,7 @@ test('a second drainage row takes the next prescription once the first has used 
 });
 
 test('the link of a drainage row can be removed', async () => {
-  const app = await openQuickLog({ prescriptions: [createPrescription('2027-03-01', '2027-05-01')] });
+  const app = await openLogWithPain({ prescriptions: [createPrescription('2027-03-01', '2027-05-01')] });
   await pressControl('Add session: Drainage');
   expect(screen.getByRole('radio', { name: '1 March · 10 units' })).toBeChecked();
 

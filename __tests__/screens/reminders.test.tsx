@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from '../support/interactions';
+import { screen } from '@testing-library/react-native';
+import { pressControl, setPain } from '../support/interactions';
 import { createDiary } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -22,8 +22,7 @@ function listScheduledTimes(app) {
 }
 
 async function saveOpenQuickLog() {
-  const slider = await screen.findByRole('slider', { name: 'Pain' });
-  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await setPain(0);
   await pressControl('Save');
 }
 
@@ -119,7 +118,7 @@ describe('a pressed reminder', () => {
   test('at 00:10 logs the day of the 23:30 reminder, from a cold start', async () => {
     const app = await renderWithReminder({ now: '2027-03-18T00:10:00', launchReminder: 'evening' });
     await saveOpenQuickLog();
-    expect((await app.readStoredData()).diary.dayEntries.map(({ date }) => date)).toEqual(['2027-03-17']);
+    expect((await app.readDiary()).dayEntries.map(({ date }) => date)).toEqual(['2027-03-17']);
   });
 
   test('in the morning opens no form', async () => {

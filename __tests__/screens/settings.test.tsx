@@ -45,7 +45,7 @@ test('keeps the diary when deleting all data is cancelled', async () => {
   const app = await openSettings();
   await pressControl('Delete all data');
   await pressControl('Cancel');
-  expect((await app.readStoredData()).diary.dayEntries).toHaveLength(3);
+  expect((await app.readDiary()).dayEntries).toHaveLength(3);
 });
 
 test('returns to the welcome screen after deleting all data', async () => {
@@ -53,5 +53,5 @@ test('returns to the welcome screen after deleting all data', async () => {
   await pressControl('Delete all data');
   await pressControl('Delete everything');
   expect(await screen.findByText('Get started')).toBeOnTheScreen();
-  expect((await app.readStoredData()).diary).toBeNull();
+  expect(await app.readDiary()).toBeNull();
 });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressControl } from '../support/interactions';
-import { answerConfirmation, readDiary } from '../support/logging';
+import { answerConfirmation, enterDate, enterText, pressControl } from '../support/interactions';
 import { createDiary, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -12,12 +11,7 @@ async function openTherapy(tables = {}) {
 
 async function saveSessions(app) {
   await pressControl('Save');
-  return (await readDiary(app)).therapySessions;
-}
-
-async function pickSessionDate(app, date) {
-  await pressControl(/^Date:/);
-  await app.pickDate(date);
+  return (await app.readDiary()).therapySessions;
 }
 
 describe('the list', () => {
@@ -105,7 +99,7 @@ describe('a new session', () => {
     const january = createPrescription('2027-01-01', '2027-01-31');
     const app = await openEditor({ prescriptions: [january, createPrescription('2027-03-01', '2027-05-01')] });
 
-    await pickSessionDate(app, '2027-01-20');
+    await enterDate(app, 'Date', '2027-01-20');
 
     expect(await saveSessions(app)).toMatchObject([{ date: '2027-01-20', prescriptionId: january.id }]);
   });
@@ -114,7 +108,7 @@ describe('a new session', () => {
     const app = await openEditor({ prescriptions: [createPrescription('2027-03-01', '2027-05-01')] });
     await pressControl('No prescription', 'radio');
 
-    await pickSessionDate(app, '2027-03-10');
+    await enterDate(app, 'Date', '2027-03-10');
 
     expect(await saveSessions(app)).toMatchObject([{ prescriptionId: null }]);
   });
@@ -122,7 +116,7 @@ describe('a new session', () => {
   test('refuses a date after today', async () => {
     const app = await openEditor();
 
-    await pickSessionDate(app, '2027-03-18');
+    await enterDate(app, 'Date', '2027-03-18');
 
     expect(await saveSessions(app)).toEqual([]);
     expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
@@ -159,7 +153,7 @@ describe('a stored session', () => {
     await pressControl('Delete');
     await answerConfirmation('Delete this session?', 'Delete');
 
-    expect((await readDiary(app)).therapySessions).toEqual([]);
+    expect((await app.readDiary()).therapySessions).toEqual([]);
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
 });

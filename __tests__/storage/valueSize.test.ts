@@ -14,13 +14,13 @@ import { createPhoneWithDiary } from './support/phone';
 /** JSON escapes a control character with six bytes, the most for any character. */
 const createLargestText = (length) => '\u0001'.repeat(length);
 const listDays = (dayCount) => listDates(getWindowEndingAt('2027-01-31', dayCount));
-const repeat = (count, createRecord) => Array.from({ length: count }, createRecord);
+const repeatRecord = (count, createRecord) => Array.from({ length: count }, createRecord);
 
 test.each([
   ['dayEntries', () => createDayEntries('2027-01-31', 31, { note: createLargestText(2000) })],
   [
     'therapySessions',
-    () => listDays(31).flatMap((date) => repeat(12, () => createSession(date, { note: createLargestText(500) }))),
+    () => listDays(31).flatMap((date) => repeatRecord(12, () => createSession(date, { note: createLargestText(500) }))),
   ],
   ['weightEntries', () => listDays(10_000).map((date) => createWeightEntry(date, 100 + 1 / 3))],
   [
@@ -30,12 +30,12 @@ test.each([
   [
     'documents',
     () =>
-      repeat(2000, () =>
+      repeatRecord(2000, () =>
         createDocument('2027-01-31', { title: createLargestText(120), filePath: `files/${'a'.repeat(64)}.pdf` }),
       ),
   ],
-  ['prescriptions', () => repeat(2000, () => createPrescription('2027-01-31', '2027-02-28'))],
-  ['progressPhotos', () => repeat(2000, () => createProgressPhoto('2027-01-31'))],
+  ['prescriptions', () => repeatRecord(2000, () => createPrescription('2027-01-31', '2027-02-28'))],
+  ['progressPhotos', () => repeatRecord(2000, () => createProgressPhoto('2027-01-31'))],
 ])('%s at its limits loads again from values below 1.5 MB', async (table, createRecords) => {
   const records = createRecords().map((record) => ({ ...record, id: record.id.padEnd(64, '_') }));
   const phone = await createPhoneWithDiary(createDiary({ [table]: records }));

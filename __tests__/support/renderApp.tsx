@@ -65,6 +65,7 @@ export async function renderApp({ now = DEFAULT_NOW, locale = 'en-GB', launchRem
     services,
     controls,
     readStoredData: () => readStoredData(stores),
+    readDiary: async () => (await readStoredData(stores)).diary,
     /** Starts the app again on the same storage. */
     async restart() {
       screen.unmount();

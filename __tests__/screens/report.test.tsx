@@ -1,34 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { enterText, pressControl } from '../support/interactions';
+import { screen } from '@testing-library/react-native';
+import { enterDate, enterText, getButton, pressControl } from '../support/interactions';
 import { createDayEntries, createDayEntry, createDiary, createDocument, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
+import { CREATE_LABEL, getSharedNames, openReport, runTask } from '../support/reportScreen';
 
 const MEGABYTE = 1024 * 1024;
-const CREATE = 'Create and share PDF';
-
-async function openReport(tables = {}, state = {}) {
-  const dayEntries = createDayEntries('2027-03-17', 10);
-  const diary = createDiary({ profile: { fullName: 'Ada Example' }, dayEntries, ...tables });
-  const app = await renderApp({ diary, premium: true, ...state });
-  await pressControl(/^Clinic report/);
-  return app;
-}
-
-/** Presses the control, and lets the task that it starts finish. */
-async function runTask(app, name) {
-  await pressControl(name);
-  await app.advanceTime(1000);
-}
 
 async function chooseCustomPeriod(app, start, end) {
   await pressControl('Custom', 'radio');
-  await pressControl(/^From:/);
-  await app.pickDate(start);
-  await pressControl(/^To:/);
-  await app.pickDate(end);
+  await enterDate(app, 'From', start);
+  await enterDate(app, 'To', end);
 }
 
-const getSharedNames = (app) => app.controls.calls.sharedFiles.map(({ name }) => name);
 const getPrintedHtml = (app) => app.controls.calls.printedHtml[0];
 
 test('an empty diary offers the Quick Log in place of a report', async () => {
@@ -53,21 +36,21 @@ test('counts the days and sessions that the report will contain', async () => {
 
 test('shares the whole diary as a PDF named after the patient and the period', async () => {
   const app = await openReport();
-  await runTask(app, CREATE);
+  await runTask(app, CREATE_LABEL);
   expect(getSharedNames(app)).toEqual(['Therapy-record_Ada-Example_2027-03-08_2027-03-17.pdf']);
 });
 
 test('the last six months leave out older days', async () => {
   const app = await openReport({ dayEntries: createDayEntries('2027-03-17', 250) });
   await pressControl('Last 6 months', 'radio');
-  await runTask(app, CREATE);
+  await runTask(app, CREATE_LABEL);
   expect(getPrintedHtml(app)).toContain('18 September 2026 to 17 March 2027');
 });
 
 test('the report’s language can differ from the app’s', async () => {
   const app = await openReport();
   await pressControl('Deutsch', 'radio');
-  await runTask(app, CREATE);
+  await runTask(app, CREATE_LABEL);
   expect(getPrintedHtml(app)).toContain('Nachweis der konservativen Therapie');
 });
 
@@ -80,7 +63,7 @@ describe('the detailed report', () => {
     for (const label of switchLabels) {
       await pressControl(label, 'switch');
     }
-    await runTask(app, CREATE);
+    await runTask(app, CREATE_LABEL);
     return getPrintedHtml(app).match(/Heavy legs|Menstruation/g);
   }
 
@@ -97,7 +80,7 @@ describe('a custom period', () => {
   test('limits the report', async () => {
     const app = await openReport();
     await chooseCustomPeriod(app, '2027-03-10', '2027-03-12');
-    await runTask(app, CREATE);
+    await runTask(app, CREATE_LABEL);
     expect(getPrintedHtml(app)).toContain('10 March 2027 to 12 March 2027');
   });
 
@@ -107,7 +90,7 @@ describe('a custom period', () => {
   ])('%s gives a message and no report', async (_name, start, end, message) => {
     await chooseCustomPeriod(await openReport(), start, end);
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: CREATE })).toBeDisabled();
+    expect(getButton(CREATE_LABEL)).toBeDisabled();
   });
 });
 
@@ -117,21 +100,21 @@ describe('without a name in the profile', () => {
   test('a typed name is printed', async () => {
     const app = await openReport(tables);
     await enterText('Your name', ' Ada Example ');
-    await runTask(app, CREATE);
+    await runTask(app, CREATE_LABEL);
     expect(getPrintedHtml(app)).toContain('<b>Ada Example</b>');
   });
 
   test('a typed name is saved to the profile', async () => {
     const app = await openReport(tables);
     await enterText('Your name', 'Ada Example');
-    await runTask(app, CREATE);
-    expect((await app.readStoredData()).diary.profile.fullName).toBe('Ada Example');
+    await runTask(app, CREATE_LABEL);
+    expect((await app.readDiary()).profile.fullName).toBe('Ada Example');
   });
 
   test('a name above the limit gives a message and no report', async () => {
     const app = await openReport(tables);
     await enterText('Your name', 'a'.repeat(121));
-    await runTask(app, CREATE);
+    await runTask(app, CREATE_LABEL);
     expect(screen.getByText('Up to 120 characters fit here. Remove 1.')).toBeOnTheScreen();
     expect(getSharedNames(app)).toEqual([]);
   });
@@ -141,7 +124,7 @@ describe('without a name in the profile', () => {
     ['Continue without', ['Therapy-record_2027-03-08_2027-03-17.pdf']],
   ])('a blank name is queried, and “%s” decides', async (answer, expectedNames) => {
     const app = await openReport(tables);
-    await pressControl(CREATE);
+    await pressControl(CREATE_LABEL);
     await runTask(app, answer);
     expect(getSharedNames(app)).toEqual(expectedNames);
   });
@@ -158,7 +141,7 @@ describe('attachments', () => {
   async function createWithMissingFile() {
     const app = await openReport({ documents: [createDocument('2027-01-21')] });
     await pressControl(/Diagnosis/, 'checkbox');
-    await runTask(app, CREATE);
+    await runTask(app, CREATE_LABEL);
     return app;
   }
 
@@ -191,80 +174,4 @@ describe('attachments', () => {
     await pressControl('Show more');
     expect(screen.getAllByRole('checkbox')).toHaveLength(7);
   });
-});
-
-describe('while the report is being printed', () => {
-  async function startPrinting() {
-    const app = await openReport();
-    const { printHtml } = app.services.pdfPrinter;
-    app.services.pdfPrinter.printHtml = (html) =>
-      new Promise((resolve) => setTimeout(() => resolve(printHtml(html)), 5000));
-    await runTask(app, CREATE);
-    return app;
-  }
-
-  test('progress is shown', async () => {
-    await startPrinting();
-    expect(screen.getByLabelText('Creating your report')).toBeOnTheScreen();
-  });
-
-  test('leaving the screen opens no share sheet', async () => {
-    const app = await startPrinting();
-    await pressControl('Back');
-    await app.advanceTime(10_000);
-    expect(getSharedNames(app)).toEqual([]);
-  });
-});
-
-test('a double tap shares one file', async () => {
-  const app = await openReport();
-  const button = screen.getByRole('button', { name: CREATE });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await app.advanceTime(1000);
-  expect(getSharedNames(app)).toHaveLength(1);
-});
-
-test('Preview opens the PDF without sharing it', async () => {
-  const app = await openReport();
-  await runTask(app, 'Preview');
-  expect(app.controls.calls).toMatchObject({ viewedPdfs: [{ mimeType: 'application/pdf' }], sharedFiles: [] });
-});
-
-test.each([
-  [{ pdfPrinter: 'fail' }, CREATE, /could not be created/],
-  [{ disk: 'full' }, /Export as CSV/, /could not be created/],
-  [{ sharing: 'fail' }, CREATE, /could not be opened or shared/],
-  [{ pdfViewer: 'noViewer' }, 'Preview', /No app on this phone can show a PDF/],
-])('the outcome %j gives a message', async (outcomes, controlName, message) => {
-  const app = await openReport();
-  app.controls.setOutcomes(outcomes);
-  await runTask(app, controlName);
-  expect(screen.getByText(message)).toBeOnTheScreen();
-});
-
-test('a report can be created after a failure', async () => {
-  const app = await openReport({}, { outcomes: { pdfPrinter: 'fail' } });
-  await runTask(app, CREATE);
-  app.controls.setOutcomes({ pdfPrinter: 'print' });
-  await runTask(app, CREATE);
-  expect(getSharedNames(app)).toHaveLength(1);
-});
-
-test('the Excel export shares one workbook', async () => {
-  const app = await openReport();
-  await runTask(app, /Export for Excel/);
-  expect(getSharedNames(app)).toEqual(['Therapy-record_Ada-Example_2027-03-08_2027-03-17.xlsx']);
-});
-
-test('the CSV export shares one file for each table', async () => {
-  const app = await openReport();
-  await runTask(app, /Export as CSV/);
-  expect(getSharedNames(app).map((name) => name.split('_')[2])).toEqual([
-    'Days',
-    'Therapy-sessions',
-    'Weights',
-    'Measurements',
-    'Prescriptions',
-  ]);
 });
