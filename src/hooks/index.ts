@@ -1,6 +1,7 @@
 export * from './useArchiveExport';
 export * from './useBodyFormatter';
 export * from './useCommit';
+export * from './useDeleteReading';
 export * from './useDeleteRecord';
 export * from './useDeleteSession';
 export * from './useDiscardGuard';
@@ -12,8 +13,8 @@ export * from './useLastBackupText';
 export * from './useLayout';
 export * from './useLocalization';
 export * from './useOnForeground';
-export * from './useReadingConfirmations';
 export * from './useReminderSchedule';
+export * from './useReplacementConfirmation';
 export * from './useRetainedRecord';
 export * from './useServices';
 export * from './useStore';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { BmiAssessment, LocalDate } from '../diary';
+import type { LocalDate } from '../diary';
 import { useFormatter } from './useLocalization';
 import { useToday } from './useToday';
 
@@ -12,15 +12,14 @@ interface BodyFormatter {
   formatAmountDifference(difference: number, unit: BodyUnit): string;
   /** `2.4 kg less than on 1 February`. */
   describeChange(difference: number, unit: BodyUnit, earlierDate: LocalDate): string;
-  formatBmi(bmi: BmiAssessment): string;
 }
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** Formats weights, circumferences and the BMI. */
+/** Formats weights and circumferences with their unit. */
 export function useBodyFormatter(): BodyFormatter {
   const { t } = useTranslation();
-  const { formatReading, formatReadingDifference, formatBmi, formatRecentDate } = useFormatter();
+  const { formatReading, formatReadingDifference, formatRecentDate } = useFormatter();
   const today = useToday();
 
   function formatAmount(value: number, unit: BodyUnit) {
@@ -38,6 +37,5 @@ export function useBodyFormatter(): BodyFormatter {
       const amount = formatAmount(Math.abs(difference), unit);
       return t(difference < 0 ? 'weight.change.less' : 'weight.change.more', { amount, date });
     },
-    formatBmi,
   };
 }

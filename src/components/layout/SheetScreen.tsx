@@ -1,13 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks';
+import { Button } from '../controls/Button';
 import { SheetSurface, type SheetProps } from './SheetSurface';
 
-/** A form in a sheet. It is a route, so that Back, the backdrop and a swipe all pass through `useDiscardGuard`. */
-export function SheetScreen(sheetProps: SheetProps) {
+interface SheetScreenProps extends Omit<SheetProps, 'footer'> {
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+/**
+ * A form in a sheet, above a pinned Save button.
+ * It is a route, so that Back, the backdrop and a swipe all pass through `useDiscardGuard`.
+ */
+export function SheetScreen({ isSaving, onSave, ...sheetProps }: SheetScreenProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { backdrop } = useTheme().colors;
@@ -20,7 +31,11 @@ export function SheetScreen(sheetProps: SheetProps) {
       style={[styles.container, { paddingTop: top + SPACING.small, backgroundColor: backdrop }]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
-      <SheetSurface {...sheetProps} onClose={closeSheet} />
+      <SheetSurface
+        {...sheetProps}
+        footer={<Button label={t('common.save')} isBusy={isSaving} onPress={onSave} />}
+        onClose={closeSheet}
+      />
     </KeyboardAvoidingView>
   );
 }

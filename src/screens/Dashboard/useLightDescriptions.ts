@@ -39,8 +39,8 @@ export interface LightDescription {
 
 export function useLightDescriptions(): LightDescription[] {
   const { t } = useTranslation();
-  const { formatDecimal, formatRecentDate } = useFormatter();
-  const { formatAmount, formatBmi } = useBodyFormatter();
+  const { formatBmi, formatDecimal, formatRecentDate } = useFormatter();
+  const { formatAmount } = useBodyFormatter();
   const navigation = useNavigation();
   const { openCalendar, openTherapy } = useOpenTab();
   const diary = useDiary();

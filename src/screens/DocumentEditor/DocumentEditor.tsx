@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipField, DateField, FileSourcePicker, SheetScreen, TextField } from '../../components';
+import { ChipField, DateField, FileSourcePicker, SheetScreen, TextField } from '../../components';
 import { DOCUMENT_CATEGORIES } from '../../diary';
 import { useDiary, useRetainedRecord } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +17,8 @@ export function DocumentEditor({ route: { params } }: ScreenProps<'DocumentEdito
   return (
     <SheetScreen
       title={t(record ? 'documents.editor.editTitle' : 'documents.add')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={submitForm} />}
+      isSaving={formState.isSubmitting}
+      onSave={submitForm}
     >
       {selection.file && <FileSummary file={selection.file} onRemove={removeFile} />}
       {!record && !selection.file && (

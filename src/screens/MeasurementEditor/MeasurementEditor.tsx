@@ -9,25 +9,25 @@ import { createDecimalField, createPastDateField, useSchemaForm } from '../../fo
 import {
   useBodyFormatter,
   useCommitDiary,
+  useDeleteReading,
   useDiary,
   useDiscardGuard,
   useFormatter,
-  useReadingConfirmations,
+  useReplacementConfirmation,
   useRetainedRecord,
   useToday,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
 import { SiteChips } from './SiteChips';
-import { useDeleteMeasurement } from './useDeleteMeasurement';
 
 export function MeasurementEditor({ route: { params } }: ScreenProps<'MeasurementEditor'>) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatter();
   const { formatAmount } = useBodyFormatter();
-  const { confirmReplacement } = useReadingConfirmations('cm');
+  const confirmReplacement = useReplacementConfirmation('cm');
   const commitDiary = useCommitDiary();
-  const deleteMeasurement = useDeleteMeasurement();
+  const { deleteMeasurement } = useDeleteReading();
   const diary = useDiary();
   const today = useToday();
   const storedMeasurement = useRetainedRecord(diary.measurements, params?.measurementId);
@@ -73,7 +73,8 @@ export function MeasurementEditor({ route: { params } }: ScreenProps<'Measuremen
   return (
     <SheetScreen
       title={t(storedMeasurement ? 'weight.measurements.edit' : 'weight.measurements.add')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+      isSaving={formState.isSubmitting}
+      onSave={handleSave}
     >
       <Field label={t('weight.measurements.site')}>
         <SiteChips value={siteField.value} onChange={siteField.onChange} />

@@ -1,3 +1,2 @@
 export { MeasurementEditor } from './MeasurementEditor';
-export { useDeleteMeasurement } from './useDeleteMeasurement';
 export { SiteChips } from './SiteChips';

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton, Button, EmptyState, ReadingList, Screen, StackHeader, TrendCard } from '../../components';
 import { listMeasurementReadings, subtractDecimals, type MeasurementReading } from '../../diary';
-import { useBodyFormatter, useDiary, useFormatter, useToday } from '../../hooks';
-import { SiteChips, useDeleteMeasurement } from '../MeasurementEditor';
+import { useBodyFormatter, useDeleteReading, useDiary, useFormatter, useToday } from '../../hooks';
+import { SiteChips } from '../MeasurementEditor';
 import { useShownSite } from './useShownSite';
 
 export function Measurements() {
@@ -12,7 +12,7 @@ export function Measurements() {
   const { formatRecentDate } = useFormatter();
   const { formatAmount, formatAmountDifference, describeChange } = useBodyFormatter();
   const navigation = useNavigation();
-  const deleteMeasurement = useDeleteMeasurement();
+  const { deleteMeasurement } = useDeleteReading();
   const diary = useDiary();
   const today = useToday();
   const [site, setSite] = useShownSite(diary.measurements);

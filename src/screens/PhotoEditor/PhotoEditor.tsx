@@ -28,7 +28,8 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>) {
   return (
     <SheetScreen
       title={t(photo ? 'photos.editor.editTitle' : 'photos.add')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={submitForm} />}
+      isSaving={formState.isSubmitting}
+      onSave={submitForm}
     >
       {photo ? <SavedPhoto photo={photo} /> : <NewPhoto selection={selection} isSubmitted={formState.isSubmitted} />}
       <DateField control={control} name="date" label={t('common.date')} />

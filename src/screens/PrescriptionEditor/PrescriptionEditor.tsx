@@ -21,6 +21,7 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
   const commitDiary = useCommitDiary();
   const deletePrescription = useDeletePrescription();
 
+  // Not `useRetainedRecord`: after a save, a lookup by `documentId` would find the new prescription.
   const [stored] = useState(() =>
     diary.prescriptions.find((other) => other.id === prescriptionId || other.documentId === documentId),
   );
@@ -59,7 +60,8 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
   return (
     <SheetScreen
       title={t(stored ? 'prescriptions.editor.editTitle' : 'prescriptions.editor.addTitle')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+      isSaving={formState.isSubmitting}
+      onSave={handleSave}
     >
       <TextField control={control} name="unitsPrescribed" label={t('prescriptions.editor.units')} inputMode="numeric" />
       <DateField control={control} name="issuedDate" label={t('prescriptions.editor.issuedDate')} />

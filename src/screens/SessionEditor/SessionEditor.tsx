@@ -47,7 +47,8 @@ export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'
   return (
     <SheetScreen
       title={t(stored ? 'therapy.editor.editTitle' : 'therapy.editor.newTitle')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+      isSaving={formState.isSubmitting}
+      onSave={handleSave}
     >
       <KindField control={control} />
       <DateField control={control} name="date" label={t('common.date')} />

@@ -3,16 +3,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton, Button, EmptyState, IconButton, Notice, ReadingList, Screen, StackHeader } from '../../components';
 import { listWeightReadings, type WeightReading } from '../../diary';
-import { useBodyFormatter, useDiary, useFormatter, useToday } from '../../hooks';
-import { useDeleteWeight } from '../WeightEditor';
+import { useBodyFormatter, useDeleteReading, useDiary, useFormatter, useToday } from '../../hooks';
 import { WeightTrend } from './WeightTrend';
 
 export function Weight() {
   const { t } = useTranslation();
-  const { formatRecentDate } = useFormatter();
-  const { formatAmount, formatAmountDifference, formatBmi } = useBodyFormatter();
+  const { formatBmi, formatRecentDate } = useFormatter();
+  const { formatAmount, formatAmountDifference } = useBodyFormatter();
   const navigation = useNavigation();
-  const deleteWeight = useDeleteWeight();
+  const { deleteWeight } = useDeleteReading();
   const diary = useDiary();
   const today = useToday();
   const readings = useMemo(() => listWeightReadings(diary), [diary]);

@@ -9,8 +9,8 @@ type Metric = (typeof METRICS)[number];
 
 export function WeightTrend({ readings }: { readings: readonly WeightReading[] }) {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormatter();
-  const { formatAmount, formatBmi, describeChange } = useBodyFormatter();
+  const { formatBmi, formatDecimal } = useFormatter();
+  const { formatAmount, describeChange } = useBodyFormatter();
   const light = getBmiLight(useDiary());
   const hasBmi = light.status !== 'grey';
   const [chosenMetric, setChosenMetric] = useState<Metric>('weight');

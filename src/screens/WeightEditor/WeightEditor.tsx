@@ -8,24 +8,24 @@ import { createDecimalField, createPastDateField, useSchemaForm } from '../../fo
 import {
   useBodyFormatter,
   useCommitDiary,
+  useDeleteReading,
   useDiary,
   useDiscardGuard,
   useFormatter,
-  useReadingConfirmations,
+  useReplacementConfirmation,
   useRetainedRecord,
   useToday,
 } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { createId } from '../../utils/createId';
-import { useDeleteWeight } from './useDeleteWeight';
 
 export function WeightEditor({ route }: ScreenProps<'WeightEditor'>) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatter();
   const { formatAmount } = useBodyFormatter();
-  const { confirmReplacement } = useReadingConfirmations('kg');
+  const confirmReplacement = useReplacementConfirmation('kg');
   const commitDiary = useCommitDiary();
-  const deleteWeight = useDeleteWeight();
+  const { deleteWeight } = useDeleteReading();
   const diary = useDiary();
   const today = useToday();
   const storedEntry = useRetainedRecord(diary.weightEntries, route.params?.weightId);
@@ -61,7 +61,8 @@ export function WeightEditor({ route }: ScreenProps<'WeightEditor'>) {
   return (
     <SheetScreen
       title={t(storedEntry ? 'weight.edit' : 'weight.add')}
-      footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
+      isSaving={formState.isSubmitting}
+      onSave={handleSave}
     >
       <TextField
         control={control}

@@ -1,2 +1,1 @@
 export { WeightEditor } from './WeightEditor';
-export { useDeleteWeight } from './useDeleteWeight';
