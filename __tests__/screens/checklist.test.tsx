@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { getButton, pressControl } from '../support/interactions';
 import {
   createDayEntries,
   createDayEntry,
@@ -10,11 +11,9 @@ import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
 
-const getButton = (name) => screen.getByRole('button', { name });
-
 async function openChecklist(tables = {}, premium = false) {
   const app = await renderApp({ diary: createDiary(tables), premium, preferences: { remindersOffered: true } });
-  fireEvent.press(getButton(/Your record for the clinic/));
+  await pressControl(/Your record for the clinic/);
   await app.advanceTime(1000);
 }
 
@@ -52,7 +51,7 @@ describe('rows', () => {
   ])('"%s" leads to %s', async (title, expectedHeading) => {
     await openChecklist();
 
-    fireEvent.press(getButton(new RegExp(`^${title},`)));
+    await pressControl(new RegExp(`^${title},`));
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
@@ -60,7 +59,7 @@ describe('rows', () => {
   test('the report row leads a free user to the paywall', async () => {
     await openChecklist();
 
-    fireEvent.press(getButton(/Clinic report/));
+    await pressControl(/Clinic report/);
 
     expect(await screen.findByText(/€9\.99/)).toBeOnTheScreen();
   });
@@ -108,7 +107,7 @@ describe('what clinics in Germany ask', () => {
   test('a missing waist measurement can be added from the card', async () => {
     await openChecklist({ weightEntries });
 
-    fireEvent.press(getButton('Add waist measurement'));
+    await pressControl('Add waist measurement');
 
     expect(await screen.findByRole('radio', { name: 'Waist' })).toBeChecked();
   });

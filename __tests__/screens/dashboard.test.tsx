@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { getButton, pressControl } from '../support/interactions';
 import { createDayEntries, createDayEntry, createDiary, createSession, createWeightEntry } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
 const YESTERDAY = '2027-03-16';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const renderDiary = (tables, options = {}) =>
   renderApp({ diary: createDiary(tables), preferences: { remindersOffered: true }, ...options });
 
@@ -93,7 +93,7 @@ describe('traffic lights', () => {
   test('the BMI rule uses the threshold of the profile', async () => {
     await renderDiary({ profile: { bmiThreshold: 32 } });
 
-    fireEvent.press(getButton(/^BMI:/));
+    await pressControl(/^BMI:/);
 
     expect(screen.getByText('Below 30')).toBeOnTheScreen();
     expect(screen.getByText('From 32')).toBeOnTheScreen();
@@ -107,8 +107,8 @@ describe('traffic lights', () => {
   ])('the %s light leads to its screen', async (title, action, expectedHeading) => {
     await renderDiary({});
 
-    fireEvent.press(getButton(new RegExp(`^${title}:`)));
-    fireEvent.press(getButton(action));
+    await pressControl(new RegExp(`^${title}:`));
+    await pressControl(action);
 
     expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
     expect(screen.queryByText(action)).toBeNull();

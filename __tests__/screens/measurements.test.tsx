@@ -1,32 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { answerConfirmation, enterText, getButton, pressControl } from '../support/interactions';
 import { createDiary, createMeasurement } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
 const waistToday = createMeasurement(TODAY, 'waist', 81);
 
-let app;
-
-/** Presses the last match, which belongs to the frontmost dialog. */
-async function pressControl(role, name) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await app.advanceTime(1000);
-}
-
 async function openMeasurements(measurements) {
-  app = await renderApp({ diary: createDiary({ measurements }) });
-  await pressControl('button', /Measurements/);
+  const app = await renderApp({ diary: createDiary({ measurements }) });
+  await pressControl(/Measurements/);
+  return app;
 }
 
 async function submitMeasurement(siteName, text) {
-  await pressControl('button', /Add measurement/);
-  await pressControl('radio', siteName);
-  fireEvent.changeText(screen.getByLabelText('Circumference'), text);
-  await pressControl('button', 'Save');
+  await pressControl(/Add measurement/);
+  await pressControl(siteName, 'radio');
+  await enterText('Circumference', text);
+  await pressControl('Save');
 }
 
-async function readStoredMeasurements() {
-  const { diary } = await app.readStoredData();
+async function readStoredMeasurements(app) {
+  const diary = await app.readDiary();
   return diary.measurements.map(({ site, circumferenceCm }) => [site, circumferenceCm]);
 }
 
@@ -43,7 +37,7 @@ test('the chart compares measurements of the selected site only', async () => {
     createMeasurement(TODAY, 'hips', 125.5),
   ]);
 
-  await pressControl('radio', 'Hips');
+  await pressControl('Hips', 'radio');
 
   expect(screen.getByText('1.5 cm more than on 1 February')).toBeOnTheScreen();
 });
@@ -51,17 +45,17 @@ test('the chart compares measurements of the selected site only', async () => {
 test('a site without measurements says so', async () => {
   await openMeasurements([waistToday]);
 
-  await pressControl('radio', 'Hips');
+  await pressControl('Hips', 'radio');
 
   expect(screen.getByText('Hips: not measured yet')).toBeOnTheScreen();
 });
 
 test('another site on the same date is stored without a question', async () => {
-  await openMeasurements([waistToday]);
+  const app = await openMeasurements([waistToday]);
 
   await submitMeasurement('Left thigh', '72,5');
 
-  expect(await readStoredMeasurements()).toEqual([
+  expect(await readStoredMeasurements(app)).toEqual([
     ['waist', 81],
     ['leftThigh', 72.5],
   ]);
@@ -72,16 +66,16 @@ test('the list switches to the site that was saved', async () => {
 
   await submitMeasurement('Left thigh', '72,5');
 
-  expect(screen.getByRole('button', { name: /^72\.5/ })).toBeOnTheScreen();
+  expect(getButton(/^72\.5/)).toBeOnTheScreen();
 });
 
 test('the same site and date is replaced after a confirmation', async () => {
-  await openMeasurements([waistToday]);
+  const app = await openMeasurements([waistToday]);
 
   await submitMeasurement('Waist', '80');
-  await pressControl('button', 'Replace');
+  await pressControl('Replace');
 
-  expect(await readStoredMeasurements()).toEqual([['waist', 80]]);
+  expect(await readStoredMeasurements(app)).toEqual([['waist', 80]]);
 });
 
 test('a circumference outside the range is refused', async () => {
@@ -95,9 +89,9 @@ test('a circumference outside the range is refused', async () => {
 test('deleting the only measurement returns to the empty state', async () => {
   await openMeasurements([waistToday]);
 
-  await pressControl('button', /^81\.0/);
-  await pressControl('button', /Delete/);
-  await pressControl('button', /Delete/);
+  await pressControl(/^81\.0/);
+  await pressControl(/Delete/);
+  await answerConfirmation('Delete this measurement?', 'Delete');
 
   expect(screen.getByText('No measurements yet')).toBeOnTheScreen();
 });

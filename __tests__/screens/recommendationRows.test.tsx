@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { enterText, getButton, pressControl } from '../support/interactions';
 import {
   createDayEntries,
   createDiary,
@@ -11,7 +12,7 @@ import { renderApp } from '../support/renderApp';
 const TODAY = '2027-03-17';
 
 const weightEntries = [createWeightEntry(TODAY, 90)];
-const getRow = (title) => screen.getByRole('button', { name: new RegExp(title) });
+const getRow = (title) => getButton(new RegExp(title));
 const renderDiary = (tables, { premium = true, lastBackupAt = null } = {}) =>
   renderApp({ diary: createDiary(tables), premium, preferences: { remindersOffered: true, lastBackupAt } });
 
@@ -81,9 +82,9 @@ test('without recommendations the section says that nothing is open', async () =
 test('a recommendation disappears once its screen has resolved it', async () => {
   const app = await renderDiary({});
 
-  fireEvent.press(getRow('Add your first weight'));
-  fireEvent.changeText(await screen.findByLabelText('Weight'), '90');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl(/Add your first weight/);
+  await enterText('Weight', '90');
+  await pressControl('Save');
   await app.advanceTime(1000);
 
   expect(screen.getByText('You are up to date')).toBeOnTheScreen();

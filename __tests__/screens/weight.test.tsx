@@ -1,33 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { answerConfirmation, enterDate, enterText, getButton, pressControl } from '../support/interactions';
 import { createDiary, createWeightEntry } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const TODAY = '2027-03-17';
 const weightEntries = [createWeightEntry('2027-02-01', 92.4), createWeightEntry(TODAY, 90)];
 
-let app;
-
 const getChart = () => screen.getByLabelText(/^Chart: /);
 
-/** Presses the last match, which belongs to the frontmost dialog. */
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await app.advanceTime(1000);
-}
-
 async function openWeight(tables = {}) {
-  app = await renderApp({ diary: createDiary(tables) });
-  await pressButton(/Weight and BMI/);
+  const app = await renderApp({ diary: createDiary(tables) });
+  await pressControl(/Weight and BMI/);
+  return app;
 }
 
-async function typeNewWeight(text) {
-  await pressButton(/Add weight/);
-  fireEvent.changeText(screen.getByLabelText('Weight'), text);
-  await app.advanceTime();
+async function enterNewWeight(text) {
+  await pressControl(/Add weight/);
+  await enterText('Weight', text);
 }
 
-async function readStoredWeights() {
-  const { diary } = await app.readStoredData();
+async function readStoredWeights(app) {
+  const diary = await app.readDiary();
   return diary.weightEntries.map(({ date, weightKg }) => [date, weightKg]);
 }
 
@@ -68,7 +61,7 @@ describe('chart', () => {
   test('a shorter period measures the change from its own first weight', async () => {
     await openWeight({ weightEntries: [createWeightEntry('2020-01-01', 99), ...weightEntries] });
 
-    fireEvent.press(screen.getByRole('radio', { name: '6 months' }));
+    await pressControl('6 months', 'radio');
 
     expect(screen.getByText('2.4 kg less than on 1 February')).toBeOnTheScreen();
   });
@@ -76,18 +69,18 @@ describe('chart', () => {
 
 describe('editor', () => {
   test.each(['93,5', '93.5', ' 93,5 '])('"%s" is stored as 93.5 kg', async (text) => {
-    await openWeight();
+    const app = await openWeight();
 
-    await typeNewWeight(text);
-    await pressButton('Save');
+    await enterNewWeight(text);
+    await pressControl('Save');
 
-    expect(await readStoredWeights()).toEqual([[TODAY, 93.5]]);
+    expect(await readStoredWeights(app)).toEqual([[TODAY, 93.5]]);
   });
 
   test('the field opens the decimal keypad', async () => {
     await openWeight();
 
-    await pressButton(/Add weight/);
+    await pressControl(/Add weight/);
 
     expect(screen.getByLabelText('Weight')).toHaveProp('inputMode', 'decimal');
   });
@@ -97,75 +90,74 @@ describe('editor', () => {
     ['935', 'Enter a value from 20 to 350.'],
     ['9o', 'Enter a number, using digits only.'],
   ])('"%s" is refused with "%s"', async (text, expectedMessage) => {
-    await openWeight();
+    const app = await openWeight();
 
-    await typeNewWeight(text);
-    await pressButton('Save');
+    await enterNewWeight(text);
+    await pressControl('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(await readStoredWeights()).toEqual([]);
+    expect(await readStoredWeights(app)).toEqual([]);
   });
 
   test('a future date is refused', async () => {
-    await openWeight();
+    const app = await openWeight();
 
-    await typeNewWeight('90');
-    await pressButton(/^Date:/);
-    await app.pickDate('2027-03-18');
-    await pressButton('Save');
+    await enterNewWeight('90');
+    await enterDate(app, 'Date', '2027-03-18');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
   });
 
   test('Save pressed twice stores one weight', async () => {
-    await openWeight();
+    const app = await openWeight();
 
-    await typeNewWeight('90');
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressButton('Save');
+    await enterNewWeight('90');
+    fireEvent.press(getButton('Save'));
+    await pressControl('Save');
 
-    expect(await readStoredWeights()).toEqual([[TODAY, 90]]);
+    expect(await readStoredWeights(app)).toEqual([[TODAY, 90]]);
   });
 
   test.each([
     ['Replace', 89.5],
     ['Cancel', 90],
   ])('answering "%s" for a date that has a weight leaves %s kg', async (answer, expectedKg) => {
-    await openWeight({ weightEntries: [createWeightEntry(TODAY, 90)] });
+    const app = await openWeight({ weightEntries: [createWeightEntry(TODAY, 90)] });
 
-    await typeNewWeight('89.5');
-    await pressButton('Save');
-    await pressButton(answer);
+    await enterNewWeight('89.5');
+    await pressControl('Save');
+    await pressControl(answer);
 
-    expect(await readStoredWeights()).toEqual([[TODAY, expectedKg]]);
+    expect(await readStoredWeights(app)).toEqual([[TODAY, expectedKg]]);
   });
 
   test('an edit shows in the list', async () => {
     await openWeight({ weightEntries });
 
-    await pressButton(/^92\.4/);
-    fireEvent.changeText(screen.getByLabelText('Weight'), '93.55');
-    await pressButton('Save');
+    await pressControl(/^92\.4/);
+    await enterText('Weight', '93.55');
+    await pressControl('Save');
 
-    expect(screen.getByRole('button', { name: /^93\.55/ })).toHaveTextContent(/1 February · BMI 34\.4/);
+    expect(getButton(/^93\.55/)).toHaveTextContent(/1 February · BMI 34\.4/);
   });
 
   test('a confirmed deletion removes the weight', async () => {
-    await openWeight({ weightEntries });
+    const app = await openWeight({ weightEntries });
 
-    await pressButton(/^92\.4/);
-    await pressButton(/Delete/);
-    await pressButton(/Delete/);
+    await pressControl(/^92\.4/);
+    await pressControl(/Delete/);
+    await answerConfirmation('Delete this weight?', 'Delete');
 
-    expect(await readStoredWeights()).toEqual([[TODAY, 90]]);
+    expect(await readStoredWeights(app)).toEqual([[TODAY, 90]]);
   });
 
   test('a failed save keeps the input', async () => {
-    await openWeight();
+    const app = await openWeight();
     app.controls.setOutcomes({ disk: 'full' });
 
-    await typeNewWeight('93,5');
-    await pressButton('Save');
+    await enterNewWeight('93,5');
+    await pressControl('Save');
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('93,5');
@@ -174,8 +166,8 @@ describe('editor', () => {
   test('closing with unsaved input asks first', async () => {
     await openWeight();
 
-    await typeNewWeight('90');
-    await pressButton('Close');
+    await enterNewWeight('90');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
