@@ -59,6 +59,13 @@ module.exports = {
         // A log could contain diary content.
         'no-console': 'error',
         'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'Buffer', 'structuredClone', 'Intl'],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: "ImportDeclaration[source.value='date-fns']",
+            message: "Import from 'date-fns/<function>'. The package's index evaluates every function at launch.",
+          },
+        ],
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
       },

@@ -42,18 +42,24 @@ export function findById<T extends { id: string }>(records: readonly T[], id: st
   return records.find((record) => record.id === id);
 }
 
+/** Returns -1 when no record from `startIndex` on has `id`. On Hermes a loop takes half as long as `findIndex`. */
+export function findIndexById(records: readonly { id: string }[], id: string, startIndex = 0): number {
+  for (let index = startIndex, { length } = records; index < length; index++) {
+    if ((records[index] as { id: string }).id === id) {
+      return index;
+    }
+  }
+  return -1;
+}
+
 /** Compares field by field, whatever the order of the keys. */
 export function areRecordsEqual<T extends object>(first: T, second: T): boolean {
   return (Object.keys(first) as (keyof T)[]).every((key) => JSON.stringify(first[key]) === JSON.stringify(second[key]));
 }
 
-/** Returns `records` itself when no record satisfies `predicate`. */
-export function removeRecords<T>(records: readonly T[], predicate: (record: T) => boolean): readonly T[] {
-  return records.some(predicate) ? records.filter((record) => !predicate(record)) : records;
-}
-
+/** Returns `records` itself when no record has `id`. */
 export function removeRecord<T extends { id: string }>(records: readonly T[], id: string): readonly T[] {
-  return removeRecords(records, (record) => record.id === id);
+  return findIndexById(records, id) < 0 ? records : records.filter((record) => record.id !== id);
 }
 
 /** Applies `changes`, which must not change a date. Returns `records` itself when no record satisfies `predicate`. */
@@ -77,13 +83,13 @@ export function upsertRecord<T extends { id: string }>(
   record: T,
   getDate: (record: T) => LocalDate,
 ): readonly T[] {
-  const previousIndex = records.findIndex(({ id }) => id === record.id);
+  const previousIndex = findIndexById(records, record.id);
   const previous = records[previousIndex];
   if (previous && areRecordsEqual(previous, record)) {
     return records;
   }
   const date = getDate(record);
-  const result = records.slice();
+  const result = records.concat();
   if (previous && getDate(previous) === date) {
     result[previousIndex] = record;
     return result;

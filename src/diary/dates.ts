@@ -1,4 +1,8 @@
-import { addDays, addMonths, differenceInYears, endOfMonth, lightFormat } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A calendar date without a time zone, `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;

@@ -1,4 +1,4 @@
-import { formatISO } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import type { LocalDate } from './dates';
 
 /** An ISO 8601 instant with the UTC offset at which it was recorded: `2027-06-17T20:25:00+02:00`. */

@@ -1,5 +1,5 @@
 // Formats without Intl, whose coverage differs between Hermes on iOS, Hermes on Android and Node.
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import {

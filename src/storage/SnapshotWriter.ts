@@ -6,7 +6,7 @@ import { getManifestKey, getRevision, HEAD_KEY, isRevisionKey, SCHEMA_VERSION, t
 import type { Snapshot, StorageServices } from './snapshot';
 
 function listKeys({ revision, parts }: Snapshot): string[] {
-  return revision === null ? [] : [getManifestKey(revision), ...parts.map(({ key }) => key)];
+  return revision === null ? [] : parts.map(({ key }) => key).concat(getManifestKey(revision));
 }
 
 /** Writes snapshots, all or nothing. The caller runs one method at a time. */

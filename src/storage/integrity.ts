@@ -1,6 +1,6 @@
 // The rules between records, which no record schema can check. Launch, commit, recovery and restore share them.
 import { MAX_BYTES, MAX_COUNTS } from '../constants/limits';
-import type { Diary, LocalDate } from '../diary';
+import { findIndexById, type Diary, type LocalDate } from '../diary';
 import type { Diff, Diffs } from './diff';
 
 export type TableName = Exclude<keyof Diary, 'profile'>;
@@ -102,11 +102,8 @@ function findTableProblem<Name extends TableName>(table: Name, diff: Diff<TableR
   if (startIndex === 0 && endIndex >= records.length) {
     return null;
   }
-  const newIds = subtractIds(added, removed);
-  const reusesId = (record: { id: string }) => newIds.has(record.id);
-  const hasDuplicate =
-    newIds.size > 0 && (records.slice(0, startIndex).some(reusesId) || records.slice(endIndex).some(reusesId));
-  return hasDuplicate ? 'duplicate' : null;
+  const occursTwice = (id: string) => findIndexById(records, id, findIndexById(records, id) + 1) >= 0;
+  return [...subtractIds(added, removed)].some(occursTwice) ? 'duplicate' : null;
 }
 
 function hasDanglingReference<T>(

@@ -35,11 +35,11 @@ function haveSameRecords(first: readonly unknown[], second: readonly unknown[]):
   return first.length === second.length && first.every((record, index) => record === second[index]);
 }
 
+function hasChanges({ startIndex, endIndex, removed }: Diff<unknown>): boolean {
+  return startIndex < endIndex || removed.length > 0;
+}
+
 function splitCollection(diffs: Diffs, collection: CollectionName, previousParts: readonly Part[], revision: number) {
-  const { records, startIndex, endIndex, removed } = diffs[collection];
-  if (startIndex === endIndex && removed.length === 0) {
-    return previousParts;
-  }
   const createPart: PartFactory = (segment, partRecords) => {
     const previous = previousParts.find((part) => part.segment === segment);
     return previous && haveSameRecords(previous.records, partRecords)
@@ -48,15 +48,19 @@ function splitCollection(diffs: Diffs, collection: CollectionName, previousParts
   };
   return isMonthlyCollection(collection)
     ? splitByMonth(diffs[collection], previousParts, createPart)
-    : splitByPage(records, createPart);
+    : splitByPage(diffs[collection].records, createPart);
 }
 
 /**
  * Reuses each previous part whose records are identical by reference. The other parts get keys of `revision`.
- * The parts of a collection are in no particular order.
+ * The parts are in no particular order.
  */
 export function splitIntoParts(diffs: Diffs, previousParts: readonly Part[], revision: number): Part[] {
-  return COLLECTION_NAMES.flatMap((name) => splitCollection(diffs, name, selectParts(previousParts, name), revision));
+  const changedNames = COLLECTION_NAMES.filter((name) => hasChanges(diffs[name]));
+  const changedParts = changedNames.map((name) =>
+    splitCollection(diffs, name, selectParts(previousParts, name), revision),
+  );
+  return previousParts.filter(({ collection }) => !changedNames.includes(collection)).concat(...changedParts);
 }
 
 function selectParts<T extends PartAddress>(parts: readonly T[], name: CollectionName): T[] {

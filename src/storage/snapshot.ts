@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { FileSystem, KeyValueStorage } from '../services';
-import { createCollections, RECORD_SCHEMAS, toStoredData } from './collections';
+import { COLLECTION_NAMES, createCollections, RECORD_SCHEMAS, toStoredData, type CollectionName } from './collections';
 import { diffData } from './diff';
 import { LoadError } from './errors';
 import { listStoredFilePaths } from './files';
@@ -36,6 +36,10 @@ export interface Snapshot {
 
 export const INITIAL_SNAPSHOT: Snapshot = { data: INITIAL_DATA, revision: null, parts: [], keptFilePaths: [] };
 
+const PART_SCHEMAS = Object.fromEntries(
+  COLLECTION_NAMES.map((name) => [name, z.array<z.ZodType>(RECORD_SCHEMAS[name])]),
+) as Record<CollectionName, z.ZodArray<z.ZodType>>;
+
 function parseStoredValue<T>(schema: z.ZodType<T>, text: string | null | undefined): T {
   const result = schema.safeParse(parseJson(text));
   if (!result.success) {
@@ -61,7 +65,7 @@ async function readParts(keyValueStorage: KeyValueStorage, manifest: Manifest): 
   const values = await keyValueStorage.getMany(manifest.parts.map(({ key }) => key));
   return manifest.parts.map(({ key, recordCount }) => {
     const address = getPartAddress(key);
-    const records = parseStoredValue(z.array(RECORD_SCHEMAS[address.collection]), values[key]);
+    const records = parseStoredValue(PART_SCHEMAS[address.collection], values[key]);
     if (records.length !== recordCount) {
       throw new LoadError('damaged');
     }

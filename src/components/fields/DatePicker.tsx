@@ -1,4 +1,5 @@
-import { endOfDay, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../../diary';

@@ -4,7 +4,6 @@ import {
   findLatest,
   findOnDate,
   removeRecord,
-  removeRecords,
   selectOnDate,
   updateRecords,
   upsertDatedRecord,
@@ -88,13 +87,11 @@ function buildEntry(log: DayLog, stored: DayEntry | undefined, context: DayLogCo
 export function saveDayLog(diary: Diary, log: DayLog, context: DayLogContext): Diary {
   const { date, sessions } = log;
   const entry = buildEntry(log, findOnDate(diary.dayEntries, date), context);
+  const droppedSessions = selectOnDate(diary.therapySessions, date).filter(({ id }) => !findById(sessions, id));
   const diaryWithEntry: Diary = {
     ...diary,
     dayEntries: upsertDatedRecord(diary.dayEntries, entry),
-    therapySessions: removeRecords(
-      diary.therapySessions,
-      (session) => session.date === date && !findById(sessions, session.id),
-    ),
+    therapySessions: droppedSessions.reduce((records, { id }) => removeRecord(records, id), diary.therapySessions),
   };
   return sessions.reduce((result, session) => saveTherapySession(result, { ...session, date }), diaryWithEntry);
 }

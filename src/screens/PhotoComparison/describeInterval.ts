@@ -1,4 +1,4 @@
-import { differenceInCalendarMonths } from 'date-fns';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { countDaysBetween, parseLocalDate, shiftMonths, type LocalDate } from '../../diary';
 import type { Translate } from '../../i18n';
 

@@ -1,4 +1,5 @@
-import { lightFormat, set } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { set } from 'date-fns/set';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -5,7 +5,8 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 import type { LocalTime } from '../../diary';
 import { getReminderId, type PermissionState, type Reminders } from '../reminders';
 import { observeReminderPresses } from './reminderPresses';
