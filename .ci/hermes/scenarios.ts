@@ -45,7 +45,7 @@ async function saveAndRelaunch({ diary, today }: ScenarioInput) {
   const store = new DiaryStore(createServices({ values }));
   await store.load();
   await store.commit((data) => ({ ...data, diary }));
-  await store.commit((data) => ({ ...data, diary: figures.logDay(diary, today) }));
+  await store.commit((data) => ({ ...data, diary: figures.createDayEdit(diary, today)() }));
   const nextStore = new DiaryStore(createServices({ values }));
   await nextStore.load();
   return { values, state: nextStore.getState() };

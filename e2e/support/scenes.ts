@@ -36,7 +36,7 @@ export function loadScenes(): Scene[] {
 }
 
 /** Resolves once the DOM stops changing, or after the timeout for an endless animation such as a spinner. */
-export function waitUntilSettled(page: Page): Promise<void> {
+export function waitUntilSettled(page: Page, quietMs = QUIET_PERIOD_MS): Promise<void> {
   return page.evaluate(
     ({ quietPeriodMs, timeoutMs }) =>
       new Promise<void>((resolve) => {
@@ -47,7 +47,7 @@ export function waitUntilSettled(page: Page): Promise<void> {
         }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
         setTimeout(resolve, timeoutMs);
       }),
-    { quietPeriodMs: QUIET_PERIOD_MS, timeoutMs: SETTLE_TIMEOUT_MS },
+    { quietPeriodMs: quietMs, timeoutMs: SETTLE_TIMEOUT_MS },
   );
 }
 
