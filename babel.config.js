@@ -1,5 +1,11 @@
-module.exports = {
+module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
-};
+  plugins: [
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // Keeps the unused Paper components from being bundled and evaluated at launch.
+    ...(api.env('production') ? ['react-native-paper/babel'] : []),
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
+});

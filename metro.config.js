@@ -1,11 +1,7 @@
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key ignores the Babel configuration. Files from before and after a change would load two Papers.
+  cacheVersion: readFileSync(require.resolve('./babel.config.js'), 'utf8'),
+});

@@ -5,7 +5,8 @@ import { createRequiredContext } from './createRequiredContext';
 import { useServices } from './useServices';
 
 const [StoreContext, useStore] = createRequiredContext<DiaryStore>('DiaryStore');
-export { useStore };
+const [DiaryContext, useDiary] = createRequiredContext<Diary>('Diary');
+export { DiaryContext, useDiary, useStore };
 
 export function StoreProvider({ children }: PropsWithChildren) {
   const services = useServices();
@@ -13,7 +14,16 @@ export function StoreProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     store.load();
   }, [store]);
-  return <StoreContext value={store}>{children}</StoreContext>;
+  return (
+    <StoreContext value={store}>
+      <DiaryProvider>{children}</DiaryProvider>
+    </StoreContext>
+  );
+}
+
+/** Serves what is drawn outside a screen, such as a sheet. The value is null until setup has created a diary. */
+function DiaryProvider({ children }: PropsWithChildren) {
+  return <DiaryContext value={useStoredData((data) => data.diary)}>{children}</DiaryContext>;
 }
 
 /** Renders again only when the result of `select` changes identity, so `select` must not create objects. */
@@ -25,14 +35,6 @@ export function useStoreState<T>(select: (state: StoreState) => T): T {
 /** While the store is loading or has failed, `select` receives the data of a fresh install. */
 export function useStoredData<T>(select: (data: StoredData) => T): T {
   return useStoreState((state) => select(state.status === 'ready' ? state.data : INITIAL_DATA));
-}
-
-export function useDiary(): Diary {
-  const diary = useStoredData((data) => data.diary);
-  if (!diary) {
-    throw new Error('useDiary was called before setup created a diary');
-  }
-  return diary;
 }
 
 export function usePreferences(): Preferences {

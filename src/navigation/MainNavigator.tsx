@@ -21,6 +21,7 @@ import { Gaps } from '../screens/Gaps';
 import { Prescriptions } from '../screens/Prescriptions';
 import { MonthReview } from '../screens/MonthReview';
 import { PrescriptionEditor } from '../screens/PrescriptionEditor';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { MainScreenParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -30,7 +31,7 @@ const Stack = createStackNavigator<MainScreenParams>();
 export function MainNavigator() {
   const options = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={options.card}>
+    <Stack.Navigator screenOptions={options.card} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditor} />

@@ -11,6 +11,7 @@ import { ReminderOffer } from '../screens/ReminderOffer';
 import { Therapy } from '../screens/Therapy';
 import { Weight } from '../screens/Weight';
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParams, TabScreenParams } from './routes';
 import { TABS } from './tabs';
 import { useReminderNavigation } from './useReminderNavigation';
@@ -21,7 +22,11 @@ const Stack = createStackNavigator<TabScreenParams>();
 
 function TabStack({ firstScreen }: { firstScreen: keyof TabScreenParams }) {
   return (
-    <Stack.Navigator initialRouteName={firstScreen} screenOptions={useStackOptions().card}>
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={useStackOptions().card}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="Dashboard" component={Dashboard} />
       <Stack.Screen name="Calendar" component={Calendar} />
       <Stack.Screen name="Therapy" component={Therapy} />

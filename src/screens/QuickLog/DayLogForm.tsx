@@ -1,18 +1,13 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { Button, FormScreen, Notice, StackHeader } from '../../components';
-import { SPACING } from '../../constants/theme';
+import { Button, FormScreen, StackHeader } from '../../components';
 import { createDayLogDraft, findOnDate, isLateEntry, toTimestamp } from '../../diary';
 import { useSchemaForm } from '../../forms';
 import { useDiary, useDiscardGuard, useServices } from '../../hooks';
-import { CompressionCard } from './CompressionCard';
 import { DateButton } from './DateButton';
+import { DayLogCards } from './DayLogCards';
 import { createDayLogSchema, toDayLogValues } from './dayLogSchema';
-import { NoteCard } from './NoteCard';
-import { SymptomsCard } from './SymptomsCard';
-import { TherapyCard } from './TherapyCard';
 import { useDateRequest, type DateRequest } from './useDateRequest';
 import { useSaveDayLog } from './useSaveDayLog';
 
@@ -23,20 +18,13 @@ export function DayLogForm(dateRequest: DateRequest) {
   const { clock } = useServices();
   const storeDayLog = useSaveDayLog();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
-  const content = useRef<View>(null);
 
   const [initialValues] = useState(() => toDayLogValues(createDayLogDraft(diary, date)));
-  const { control, formState, handleSubmit } = useSchemaForm(createDayLogSchema(t), initialValues);
+  const schema = useMemo(() => createDayLogSchema(t), [t]);
+  const { control, formState, handleSubmit } = useSchemaForm(schema, initialValues);
   const closeForm = useDiscardGuard(formState.isDirty);
   const requestDate = useDateRequest(dateRequest, formState.isDirty);
   const isLate = isLateEntry(findOnDate(diary.dayEntries, date) ?? { date, createdAt: toTimestamp(clock.getNow()) });
-
-  function scrollToView(view: View) {
-    Keyboard.dismiss();
-    if (content.current) {
-      view.measureLayout(content.current, (_left, top) => scrollView.current?.scrollTo({ y: top - SPACING.gutter }));
-    }
-  }
 
   // The form focuses its first invalid field, which scrolls it into view unless it has the focus already.
   const handleSave = handleSubmit(
@@ -58,15 +46,7 @@ export function DayLogForm(dateRequest: DateRequest) {
       header={<StackHeader isModal title={<DateButton date={date} onChange={requestDate} />} />}
       footer={<Button label={t('common.save')} isBusy={formState.isSubmitting} onPress={handleSave} />}
     >
-      <View ref={content} collapsable={false} style={styles.content}>
-        {isLate && <Notice tone="grey" icon="history" message={t('quickLog.addedLater')} />}
-        <CompressionCard control={control} />
-        <SymptomsCard control={control} onFocusPain={scrollToView} />
-        <TherapyCard control={control} date={date} />
-        <NoteCard control={control} />
-      </View>
+      <DayLogCards control={control} date={date} isLate={isLate} scrollView={scrollView} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACING.gap } });
