@@ -53,7 +53,7 @@ export async function createScenarioInput(): Promise<ScenarioInput> {
     createAttachment('ownerLockedAes128', await encryptPdf(pdf, { algorithm: 'AES-128' })),
     createAttachment('ownerLockedAes256', await encryptPdf(pdf, { algorithm: 'AES-256' })),
     createAttachment('userPassword', await encryptPdf(pdf, { algorithm: 'AES-128', userPassword: 'secret' })),
-    createAttachment('withoutPages', pdf.subarray(0, 300).toString('base64')),
+    createAttachment('truncated', pdf.subarray(0, pdf.length / 3).toString('base64')),
     createAttachment('jpeg', jpeg.toString('base64'), 'image/jpeg'),
     createAttachment('png', drawGarmentLabel(), 'image/png'),
   ];

@@ -36,7 +36,7 @@ test('Hermes attaches every readable document, and names the problem of the othe
     ownerLockedAes128: null,
     ownerLockedAes256: null,
     userPassword: 'passwordProtected',
-    withoutPages: 'damaged',
+    truncated: 'damaged',
     jpeg: null,
     png: null,
   });

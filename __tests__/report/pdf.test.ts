@@ -54,6 +54,7 @@ test.each([
   ['is not a PDF', () => 'Dear patient'],
   ['is cut in half', (bytes) => bytes.slice(0, bytes.length / 2)],
   ['has lost the content of a page', (bytes) => bytes.replace(/\/Contents \[ \d+/, '/Contents [ 99')],
+  ['has lost a font', (bytes) => bytes.replace(/(\/Helvetica-\d+) \d+/, '$1 99')],
 ])('a file that %s is reported as damaged', async (_name, edit) => {
   const content = editBytes(await createPdf(['One', 'Two', 'Three']), edit);
   expect((await createReport({ content })).attachment).toMatchObject({ pageCount: 0, problem: 'damaged' });

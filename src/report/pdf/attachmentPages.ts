@@ -21,9 +21,9 @@ function assertImageComplete(bytes: Uint8Array, mimeType: ImageType): void {
   }
 }
 
-/** pdf-lib skips an object that it cannot parse, which would leave the page that refers to it blank. */
+/** pdf-lib skips an object that it cannot parse, which would leave the page that refers to it blank or garbled. */
 function assertPagesComplete(source: PDFDocument): void {
-  const { PDFArray, PDFName, PDFStream } = loadPdfLib();
+  const { PDFArray, PDFDict, PDFName, PDFStream } = loadPdfLib();
   const pages = source.getPages();
   const declaredPageCount = source.catalog.Pages().Count().asNumber();
   if (pages.length === 0 || pages.length < declaredPageCount) {
@@ -34,6 +34,12 @@ function assertPagesComplete(source: PDFDocument): void {
     const references = contents instanceof PDFArray ? contents.asArray() : [node.get(PDFName.of('Contents'))];
     if (references.some((reference) => reference && !(source.context.lookup(reference) instanceof PDFStream))) {
       throw new Error(`The content of the page at index ${pageIndex} is unreadable`);
+    }
+    const resources = ['Font', 'XObject'].flatMap(
+      (kind) => node.Resources()?.lookupMaybe(PDFName.of(kind), PDFDict)?.values() ?? [],
+    );
+    if (resources.some((resource) => !source.context.lookup(resource))) {
+      throw new Error(`A font or image of the page at index ${pageIndex} is unreadable`);
     }
   });
 }
