@@ -1,24 +1,22 @@
-import type { Page } from '@playwright/test';
 import { createDayEntries, createDiary } from '../__tests__/support/records';
+import { getButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const preferences = { remindersOffered: true };
 const diary = createDiary({ dayEntries: createDayEntries('2027-03-16', 179) });
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-
 test('acceptance check 8: the 180th documented day completes its checklist item', async ({ page, app }) => {
   await app.open({ diary, preferences });
-  await getButton(page, 'Your record for the clinic').click();
-  await expect(getButton(page, '180 documented days')).toHaveAccessibleName(/179, .*, in progress$/);
+  await getButton(page, /Your record for the clinic/).click();
+  await expect(getButton(page, /180 documented days/)).toHaveAccessibleName(/179, .*, in progress$/);
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Log today').click();
   await page.getByRole('slider', { name: 'Pain' }).click();
   await getButton(page, 'Save').click();
-  await getButton(page, 'Your record for the clinic').click();
+  await getButton(page, /Your record for the clinic/).click();
 
-  await expect(getButton(page, '180 documented days')).toHaveAccessibleName(/180, .*, complete$/);
+  await expect(getButton(page, /180 documented days/)).toHaveAccessibleName(/180, .*, complete$/);
 });
 
 test('the dashboard moves to the new day after a night in the background', async ({ page, app }) => {
@@ -34,7 +32,7 @@ test('the dashboard moves to the new day after a night in the background', async
 test('a logged day in the seven-day row opens its details', async ({ page, app }) => {
   await app.open({ diary, preferences });
 
-  await getButton(page, 'Monday, 15 March').click();
+  await getButton(page, /Monday, 15 March/).click();
 
   await expect(page.getByRole('heading', { name: 'Mon, 15 March' })).toBeVisible();
 });
@@ -42,7 +40,7 @@ test('a logged day in the seven-day row opens its details', async ({ page, app }
 test('the exercise light opens the therapy list filtered to exercise', async ({ page, app }) => {
   await app.open({ sample: 'week', preferences });
 
-  await getButton(page, 'Exercise:').click();
+  await getButton(page, /Exercise:/).click();
   await getButton(page, 'Open exercise').click();
 
   await expect(page.getByRole('radio', { name: 'Exercise' })).toBeChecked();

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createDiary, createDocument } from '../__tests__/support/records';
 import type { AppDriver, OpenOptions } from './support/AppDriver';
+import { getButton } from './support/controls';
 import { PDF_FILE } from './support/files';
 import { expect, test } from './support/test';
-import { spreadFingers } from './support/touch';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { spreadFingers } from './support/gestures';
 
 async function openList(page: Page, app: AppDriver, options: OpenOptions) {
   await app.open(options);

@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
-import { tapPain } from './support/logging';
+import { getButton, saveForm } from './support/controls';
+import { tapPain } from './support/gestures';
 import { expect, test } from './support/test';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** Logs today. `editForm` sets the fields that differ from an ordinary day. */
 async function logToday(page: Page, pain: number, editForm?: () => Promise<void>) {
   await getButton(page, 'Log today').click();
   await tapPain(page, pain);
   await editForm?.();
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Save')).toBeHidden();
+  await saveForm(page);
 }
 
 test('the dashboard and the calendar follow the first week after a fresh install', async ({ page, app }) => {

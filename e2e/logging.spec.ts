@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 import { createDayEntries, createDayEntry, createDiary, createSession } from '../__tests__/support/records';
 import { createI18n } from '../src/i18n';
-import { tapPain } from './support/logging';
+import { getButton, saveForm } from './support/controls';
+import { swipeLeft, tapPain } from './support/gestures';
 import { expect, test } from './support/test';
 
 const GREEN = 'rgb(34, 197, 94)';
 const preferences = { remindersOffered: true };
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-async function saveForm(page: Page) {
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Save')).toBeHidden();
-}
 
 async function logToday(page: Page, pain: number) {
   await getButton(page, 'Log today').click();
@@ -147,13 +141,6 @@ test.describe('an error is scrolled into view', () => {
     await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
   });
 });
-
-async function swipeLeft(page: Page, y: number) {
-  await page.mouse.move(320, y);
-  await page.mouse.down();
-  await page.mouse.move(120, y, { steps: 12 });
-  await page.mouse.up();
-}
 
 test('swiping a session deletes it after confirmation', async ({ page, app }) => {
   await app.open({ diary: createDiary({ therapySessions: [createSession('2027-03-16')] }) });

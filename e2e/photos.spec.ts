@@ -3,7 +3,7 @@ import { createDiary, createProgressPhoto } from '../__tests__/support/records';
 import type { AppDriver } from './support/AppDriver';
 import { createPhotoFile } from './support/files';
 import { expect, test } from './support/test';
-import { spreadFingers } from './support/touch';
+import { spreadFingers } from './support/gestures';
 
 /** Compares a portrait photo with a later one in landscape. */
 async function openComparison(page: Page, app: AppDriver) {

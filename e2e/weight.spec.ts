@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createDiary, createWeightEntry } from '../__tests__/support/records';
+import { getButton } from './support/controls';
+import { dragHorizontally } from './support/gestures';
 import { expect, test } from './support/test';
 
 const weightEntries = [
@@ -8,28 +10,12 @@ const weightEntries = [
   createWeightEntry('2027-03-17', 90),
 ];
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-
 async function addWeight(page: Page, text: string) {
-  await getButton(page, 'Weight and BMI').click();
+  await getButton(page, /Weight and BMI/).click();
   await getButton(page, 'Add weight').click();
   await page.getByRole('textbox', { name: 'Weight' }).fill(text);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-/** Drags a finger along the centre line of `box`, between two fractions of its width. */
-async function dragHorizontally(page: Page, box, startFraction: number, endFraction: number) {
-  const stepCount = 8;
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= stepCount; step++) {
-    const fraction = startFraction + ((endFraction - startFraction) * step) / stepCount;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: box.x + box.width * fraction, y: box.y + box.height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('acceptance check 2: 90 kg at 165 cm is BMI 33.1, amber, under a line at 35', async ({ page, app }) => {
@@ -45,7 +31,7 @@ test('acceptance check 2: 90 kg at 165 cm is BMI 33.1, amber, under a line at 35
 
   await getButton(page, 'Back').click();
   const amberText = 'rgb(255, 193, 7)';
-  await expect(getButton(page, 'BMI: 33.1').getByText('Near limit')).toHaveCSS('color', amberText);
+  await expect(getButton(page, /BMI: 33\.1/).getByText('Near limit')).toHaveCSS('color', amberText);
 });
 
 test('a weight typed with a decimal comma survives a restart', async ({ page, app }) => {
@@ -53,9 +39,9 @@ test('a weight typed with a decimal comma survives a restart', async ({ page, ap
 
   await addWeight(page, '93,5');
   await app.reload();
-  await getButton(page, 'Weight and BMI').click();
+  await getButton(page, /Weight and BMI/).click();
 
-  await expect(getButton(page, '93.5 kg')).toContainText('17 March');
+  await expect(getButton(page, /93\.5\skg/)).toContainText('17 March');
 });
 
 test.describe('with three weights', () => {
@@ -63,7 +49,7 @@ test.describe('with three weights', () => {
 
   test.beforeEach(async ({ page, app }) => {
     await app.open({ diary: createDiary({ weightEntries }) });
-    await getButton(page, 'Weight and BMI').click();
+    await getButton(page, /Weight and BMI/).click();
   });
 
   test('a tap on the chart selects the nearest weight', async ({ page }) => {
@@ -79,7 +65,7 @@ test.describe('with three weights', () => {
   });
 
   test('a swipe on a row asks before deleting its weight', async ({ page }) => {
-    await dragHorizontally(page, await getButton(page, '90.0 kg').boundingBox(), 0.7, 0.2);
+    await dragHorizontally(page, await getButton(page, /90\.0\skg/).boundingBox(), 0.7, 0.2);
 
     await expect(page.getByRole('alertdialog')).toContainText('90.0 kg on 17 March 2027 will be removed');
     await expect(page.getByText('Edit weight')).toBeHidden();

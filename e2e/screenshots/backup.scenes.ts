@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Scene, SceneContext } from '../support/scenes';
-import { openSettings } from '../support/settingsSteps';
+import { openSettings } from '../support/settings';
 
 const BACKUP_BYTES = readFileSync(path.join(__dirname, '../../__tests__/fixtures/backup-v1.zip'));
 

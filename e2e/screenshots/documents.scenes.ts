@@ -1,5 +1,6 @@
 import { createDiary, createDocument } from '../../__tests__/support/records';
 import type { OpenOptions } from '../support/AppDriver';
+import { getButton } from '../support/controls';
 import { PDF_FILE, SCAN_FILE } from '../support/files';
 import type { Scene, SceneContext } from '../support/scenes';
 
@@ -11,17 +12,13 @@ const PREMIUM: OpenOptions = { sample: 'fourMonths', premium: true };
 const MISSING_FILE: OpenOptions = { diary: createDiary({ documents: [letter] }) };
 const ONE_DOCUMENT: OpenOptions = { ...MISSING_FILE, files: { [letter.filePath]: PDF_FILE.buffer.toString('base64') } };
 
-function getButton({ page }: SceneContext, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function openList({ page, t }: SceneContext) {
   return page.getByRole('tab', { name: t('common.tabs.documents') }).click();
 }
 
 async function openEditor(context: SceneContext) {
   await openList(context);
-  await getButton(context, context.t('documents.add')).click();
+  await getButton(context.page, context.t('documents.add')).click();
 }
 
 async function openLetter(context: SceneContext) {
@@ -31,7 +28,7 @@ async function openLetter(context: SceneContext) {
 
 async function chooseFile(context: SceneContext, file = SCAN_FILE) {
   await openEditor(context);
-  await context.app.chooseFile(getButton(context, context.t('documents.sources.files')), file);
+  await context.app.chooseFile(getButton(context.page, context.t('documents.sources.files')), file);
 }
 
 export const scenes: Scene[] = [
@@ -45,7 +42,7 @@ export const scenes: Scene[] = [
     state: ONE_DOCUMENT,
     async steps(context) {
       await openList(context);
-      await getButton(context, context.t('documents.options', { title: LONG_TITLE })).click();
+      await getButton(context.page, context.t('documents.options', { title: LONG_TITLE })).click();
     },
   },
   { name: 'editor', state: EMPTY, steps: openEditor },
@@ -54,7 +51,7 @@ export const scenes: Scene[] = [
     state: EMPTY,
     async steps(context) {
       await chooseFile(context);
-      await getButton(context, context.t('documents.editor.removeFile')).waitFor();
+      await getButton(context.page, context.t('documents.editor.removeFile')).waitFor();
     },
   },
   {
@@ -70,8 +67,8 @@ export const scenes: Scene[] = [
     state: { ...EMPTY, outcomes: { imagePicker: 'denied' } },
     async steps(context) {
       await openEditor(context);
-      await getButton(context, context.t('documents.sources.camera')).click();
-      await getButton(context, context.t('common.openSettings')).waitFor();
+      await getButton(context.page, context.t('documents.sources.camera')).click();
+      await getButton(context.page, context.t('common.openSettings')).waitFor();
     },
   },
   {
@@ -80,9 +77,9 @@ export const scenes: Scene[] = [
     async steps(context) {
       const { page, t } = context;
       await chooseFile(context);
-      await getButton(context, t('documents.editor.removeFile')).waitFor();
+      await getButton(context.page, t('documents.editor.removeFile')).waitFor();
       await page.getByRole('radio', { name: t('record.documentCategory.prescription') }).click();
-      await getButton(context, t('common.save')).click();
+      await getButton(context.page, t('common.save')).click();
       await page.getByRole('alertdialog').waitFor();
     },
   },
@@ -92,7 +89,7 @@ export const scenes: Scene[] = [
     async steps(context) {
       await openList(context);
       await context.page.getByText(context.t('documents.types.image')).click();
-      await getButton(context, context.t('common.share')).waitFor();
+      await getButton(context.page, context.t('common.share')).waitFor();
     },
   },
   { name: 'viewer-missing-file', state: MISSING_FILE, steps: openLetter },
@@ -101,8 +98,8 @@ export const scenes: Scene[] = [
     state: MISSING_FILE,
     async steps(context) {
       await openLetter(context);
-      await context.app.chooseFile(getButton(context, context.t('documents.sources.files')), PDF_FILE);
-      await getButton(context, context.t('documents.pdf.open')).waitFor();
+      await context.app.chooseFile(getButton(context.page, context.t('documents.sources.files')), PDF_FILE);
+      await getButton(context.page, context.t('documents.pdf.open')).waitFor();
     },
   },
   {

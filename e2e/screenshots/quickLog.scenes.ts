@@ -1,5 +1,5 @@
 import { createDayEntries, createDiary, createPrescription } from '../../__tests__/support/records';
-import { tapPain } from '../support/logging';
+import { tapPain } from '../support/gestures';
 import type { Scene, SceneContext } from '../support/scenes';
 
 const diary = createDiary({

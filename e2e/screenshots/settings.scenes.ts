@@ -1,5 +1,5 @@
 import type { Scene, SceneContext } from '../support/scenes';
-import { openSettings } from '../support/settingsSteps';
+import { openSettings } from '../support/settings';
 
 const openPaywall = (context: SceneContext) => openSettings(context, context.t('paywall.title'));
 

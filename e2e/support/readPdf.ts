@@ -1,4 +1,4 @@
-export interface PdfPage {
+interface PdfPage {
   /** The text in drawing order, with runs of white space reduced to one space. */
   text: string;
   /** As displayed, in points. */
