@@ -43,7 +43,7 @@ test('the dashboard and the calendar follow the first week after a fresh install
   await test.step('read the dashboard after a restart', async () => {
     await app.reload();
     // (7/180 days + 6/24 worn days + 1/26 therapy weeks + 1 for the profile + 0 for weight) ÷ 5, rounded down.
-    await expect(getButton(page, /7 days documented, streak of 5 days/)).toContainText('26%');
+    await expect(getButton(page, / 7 of 180 days documented 5 days compression streak/)).toContainText('26%');
     await expect(getButton(page, /^Compression.*6 of 7 days/)).toContainText('On track');
     await expect(getButton(page, /^Therapy.*1\.0 a week/)).toContainText('On track');
     await expect(getButton(page, /^Exercise.*0\.0 a week/)).toContainText('Low');
