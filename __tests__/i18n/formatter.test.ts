@@ -39,6 +39,20 @@ test.each([
 });
 
 test.each([
+  [90, '90.0'],
+  [93.55, '93.55'],
+])('formats the reading %d as %s', (value, expected) => {
+  expect(british.formatReading(value)).toBe(expected);
+});
+
+test.each([
+  [2, '+2.0'],
+  [-0.25, '−0.25'],
+])('formats the difference %d between readings as %s', (value, expected) => {
+  expect(british.formatReadingDifference(value)).toBe(expected);
+});
+
+test.each([
   ['00:05', '12:05 AM'],
   ['12:00', '12:00 PM'],
   ['20:30', '8:30 PM'],

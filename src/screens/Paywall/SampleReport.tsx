@@ -4,7 +4,7 @@ import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { FONTS, LIGHT_THEME, RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks';
 
-// Paper is white in both themes.
+/** A printed page is light in both themes. */
 const { colors, tones } = LIGHT_THEME;
 
 const MONTH_LENGTHS = [28, 31, 30, 31, 30, 31];

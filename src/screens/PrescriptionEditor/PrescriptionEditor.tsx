@@ -22,12 +22,12 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
   const deletePrescription = useDeletePrescription();
 
   // Not `useRetainedRecord`: after a save, a lookup by `documentId` would find the new prescription.
-  const [stored] = useState(() =>
+  const [storedPrescription] = useState(() =>
     diary.prescriptions.find((other) => other.id === prescriptionId || other.documentId === documentId),
   );
-  const [id] = useState(() => stored?.id ?? createId());
+  const [id] = useState(() => storedPrescription?.id ?? createId());
   const [initialValues] = useState(() =>
-    stored ? toFormValues(stored) : createNewValues(diary, today, documentId ?? null),
+    storedPrescription ? toFormValues(storedPrescription) : createNewValues(diary, today, documentId ?? null),
   );
   const schema = useMemo(() => createPrescriptionSchema(t, today, initialValues.issuedDate), [t, today, initialValues]);
   const { control, handleSubmit, formState, getValues, trigger } = useSchemaForm(schema, initialValues);
@@ -59,7 +59,7 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
 
   return (
     <SheetScreen
-      title={t(stored ? 'prescriptions.editor.editTitle' : 'prescriptions.editor.addTitle')}
+      title={t(storedPrescription ? 'prescriptions.editor.editTitle' : 'prescriptions.editor.addTitle')}
       isSaving={formState.isSubmitting}
       onSave={handleSave}
     >
@@ -75,7 +75,7 @@ export function PrescriptionEditor({ route }: ScreenProps<'PrescriptionEditor'>)
       />
       <DocumentField control={control} />
       <LinkSessionsField control={control} schema={schema} prescriptionId={id} />
-      {stored && (
+      {storedPrescription && (
         <Button
           variant="destructive"
           icon="trash-can-outline"

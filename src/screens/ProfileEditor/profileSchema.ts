@@ -13,7 +13,7 @@ function isHeightInMetres(text: string): boolean {
   return value !== null && value * 100 >= RANGES.heightCm.min && value * 100 <= RANGES.heightCm.max;
 }
 
-export function createProfileSchema(t: Translate, today: LocalDate, stored: ProfileDetails) {
+export function createProfileSchema(t: Translate, today: LocalDate, storedProfile: ProfileDetails) {
   const heightField = z
     .string()
     .refine((text) => !isHeightInMetres(text), t('common.validation.heightInCentimetres'))
@@ -22,9 +22,9 @@ export function createProfileSchema(t: Translate, today: LocalDate, stored: Prof
   return z.object({
     fullName: createOptionalField(createTextField(t, MAX_LENGTHS.fullName)),
     heightCm: createOptionalField(heightField),
-    birthDate: createPastDateField(t, today, stored.birthDate).nullable(),
+    birthDate: createPastDateField(t, today, storedProfile.birthDate).nullable(),
     stage: z.enum(STAGES).nullable(),
-    therapyStartDate: createPastDateField(t, today, stored.therapyStartDate),
+    therapyStartDate: createPastDateField(t, today, storedProfile.therapyStartDate),
     bmiThreshold: createDecimalField(t, RANGES.bmiThreshold),
   });
 }

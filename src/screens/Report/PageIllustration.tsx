@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { LIGHT_THEME } from '../../constants/theme';
 
-/** Paper is light in both themes. */
+/** A printed page is light in both themes. */
 const { colors, tones } = LIGHT_THEME;
 const PAGE = { width: 62, height: 86, rx: 4, fill: colors.card, stroke: colors.disabledText, strokeWidth: 0.75 };
 

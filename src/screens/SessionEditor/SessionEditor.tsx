@@ -17,18 +17,18 @@ export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'
   const today = useToday();
   const commitDiary = useCommitDiary();
   const deleteSession = useDeleteSession();
-  const stored = useRetainedRecord(diary.therapySessions, params?.sessionId);
+  const storedSession = useRetainedRecord(diary.therapySessions, params?.sessionId);
   const [initialValues] = useState(() => {
-    const date = stored?.date ?? params?.date ?? today;
-    const session = stored ?? createSessionDraft(diary, { id: createId(), date, kind: params?.kind ?? 'mld' });
+    const date = storedSession?.date ?? params?.date ?? today;
+    const session = storedSession ?? createSessionDraft(diary, { id: createId(), date, kind: params?.kind ?? 'mld' });
     return { ...toSessionValues(session), date };
   });
 
-  const form = useSchemaForm(createEditorSchema(t, today, stored?.date), initialValues);
+  const form = useSchemaForm(createEditorSchema(t, today, storedSession?.date), initialValues);
   const { control, formState } = form;
   const [kind, date] = useWatch({ control, name: ['kind', 'date'] });
   const closeEditor = useDiscardGuard(formState.isDirty);
-  useSuggestedValues(form, stored);
+  useSuggestedValues(form, storedSession);
 
   const handleSave = form.handleSubmit(async (session) => {
     const kindName = t(`record.therapyKind.${session.kind}`);
@@ -39,14 +39,14 @@ export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'
   });
 
   async function handleDelete() {
-    if (stored && (await deleteSession(stored))) {
+    if (storedSession && (await deleteSession(storedSession))) {
       closeEditor();
     }
   }
 
   return (
     <SheetScreen
-      title={t(stored ? 'therapy.editor.editTitle' : 'therapy.editor.newTitle')}
+      title={t(storedSession ? 'therapy.editor.editTitle' : 'therapy.editor.newTitle')}
       isSaving={formState.isSubmitting}
       onSave={handleSave}
     >
@@ -61,7 +61,7 @@ export function SessionEditor({ route: { params } }: ScreenProps<'SessionEditor'
       />
       {kind === 'mld' && <PrescriptionField control={control} name="prescriptionId" date={date} />}
       <TextField control={control} name="note" label={t('common.note')} isOptional multiline />
-      {stored && (
+      {storedSession && (
         <Button label={t('common.delete')} variant="destructive" icon="trash-can-outline" onPress={handleDelete} />
       )}
     </SheetScreen>

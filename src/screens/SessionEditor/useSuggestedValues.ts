@@ -5,9 +5,12 @@ import { useDiary } from '../../hooks';
 import type { SessionForm } from './editorSchema';
 
 /** Keeps the suggested duration and prescription in step with kind and date. A stored or entered value stays. */
-export function useSuggestedValues({ watch, getValues, setValue }: SessionForm, stored: TherapySession | undefined) {
+export function useSuggestedValues(
+  { watch, getValues, setValue }: SessionForm,
+  storedSession: TherapySession | undefined,
+) {
   const diary = useDiary();
-  const isChosen = useRef({ durationMin: stored !== undefined, prescriptionId: stored?.kind === 'mld' });
+  const isChosen = useRef({ durationMin: storedSession !== undefined, prescriptionId: storedSession?.kind === 'mld' });
 
   const handleInput = useEffectEvent((name: string | undefined) => {
     if (name === 'durationMin' || name === 'prescriptionId') {
