@@ -75,7 +75,7 @@ describe('the summary page', () => {
 
   test('draws the profile’s threshold', () => {
     const tables = { profile: { bmiThreshold: 32 }, weightEntries: [createWeightEntry(TODAY, 90)] };
-    expect(renderText(tables)).toContain('Threshold 32');
+    expect(renderText(tables)).toContain('Limit 32');
   });
 
   test('has no BMI without a height', () => {
@@ -156,5 +156,29 @@ describe('the detailed report', () => {
     const prescription = createPrescription('2027-03-01', '2027-05-01');
     const therapySessions = [createSession(TODAY, { prescriptionId: prescription.id })];
     expect(renderText({ prescriptions: [prescription], therapySessions })).toContain('1 Mar 2027 1 May 2027 10 1');
+  });
+});
+
+describe('a session outside the logged days', () => {
+  const dayEntries = createDayEntries('2027-03-16', 4);
+  const earlierSession = createSession('2026-06-10');
+
+  test.each([
+    ['before the first entry', earlierSession],
+    ['today, before today is logged', createSession(TODAY)],
+  ])('%s adds no undocumented day', (_description, session) => {
+    const text = renderText({ dayEntries, therapySessions: [session] });
+    expect(text).toContain('4 of 4 days documented');
+    expect(text).toContain('No day is missing.');
+  });
+
+  test('still counts as therapy', () => {
+    expect(renderText({ dayEntries, therapySessions: [earlierSession] })).toContain('1 session drainage');
+  });
+
+  test('makes the report say when the daily entries began', () => {
+    expect(renderText({ dayEntries, therapySessions: [earlierSession] })).toContain(
+      'Daily entries are counted from 13 Mar 2027, the first one.',
+    );
   });
 });

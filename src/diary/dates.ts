@@ -70,6 +70,13 @@ export function countDaysInRange({ start, end }: DateRange): number {
   return countDaysBetween(start, end) + 1;
 }
 
+/** Returns null when the ranges share no day. */
+export function intersectRanges(first: DateRange, second: DateRange): DateRange | null {
+  const start = first.start > second.start ? first.start : second.start;
+  const end = first.end < second.end ? first.end : second.end;
+  return start <= end ? { start, end } : null;
+}
+
 export function countFullYearsBetween(start: LocalDate, end: LocalDate): number {
   return differenceInYears(parseLocalDate(end), parseLocalDate(start));
 }

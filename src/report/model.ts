@@ -1,5 +1,6 @@
 import {
   getClinicCriteria,
+  getEntryRange,
   getPrescriptionStatuses,
   selectInRange,
   summarizePeriod,
@@ -26,6 +27,8 @@ export interface ReportModel {
   today: LocalDate;
   options: ReportOptions;
   summary: PeriodSummary;
+  /** Covers the days that count as documented or missing. In a custom period, those are all of them. */
+  entrySummary: PeriodSummary;
   dayEntries: DayEntry[];
   therapySessions: TherapySession[];
   weightEntries: WeightEntry[];
@@ -56,6 +59,7 @@ export function createReportModel(diary: Diary, today: LocalDate, options: Repor
     today,
     options,
     summary,
+    entrySummary: options.period === 'custom' ? summary : summarizePeriod(diary, getEntryRange(diary, today, range)),
     ...tables,
     prescriptions: getPrescriptionStatuses(diary, today).filter(
       ({ prescription }) => prescription.issuedDate <= recordRange.end && prescription.validUntil >= recordRange.start,

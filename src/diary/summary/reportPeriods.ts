@@ -1,4 +1,4 @@
-import { shiftDays, shiftMonths, type DateRange, type LocalDate } from '../dates';
+import { intersectRanges, shiftDays, shiftMonths, type DateRange, type LocalDate } from '../dates';
 import type { Diary } from '../diary';
 import { CLINIC_PERIOD_MONTHS } from '../progress';
 
@@ -25,6 +25,15 @@ export function getWholeDiaryRange(diary: Diary, today: LocalDate): DateRange {
     return { start: today, end: today };
   }
   return { start, end: findLatestDate([...therapyTables, ...bodyTables], shiftDays(today, -1)) };
+}
+
+/**
+ * Returns the part of `range` in which an entry can be expected: from the first entry to the last, or to yesterday.
+ * A session added for an earlier date, or for today before today is logged, thus adds no undocumented days.
+ */
+export function getEntryRange({ dayEntries }: Diary, today: LocalDate, range: DateRange): DateRange {
+  const start = findEarliestDate([dayEntries]) ?? range.start;
+  return intersectRanges(range, { start, end: findLatestDate([dayEntries], shiftDays(today, -1)) }) ?? range;
 }
 
 /** The last six calendar months of the whole diary, starting no earlier than the diary. */

@@ -76,5 +76,5 @@ function renderMonthTable(context: ReportContext, month: DateRange): Content {
 
 /** One table for each month, with a row for every day, logged or not. A month without any entry has one row. */
 export function renderDayTables(context: ReportContext): Content {
-  return splitIntoMonths(context.summary.range).map((month) => renderMonthTable(context, month));
+  return splitIntoMonths(context.entrySummary.range).map((month) => renderMonthTable(context, month));
 }

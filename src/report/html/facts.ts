@@ -3,7 +3,7 @@ import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
 import { formatGarment, joinParts } from './phrases';
 
-function describeLongestGap({ t, summary: { longestGap }, formatDate }: ReportContext): string {
+function describeLongestGap({ t, entrySummary: { longestGap }, formatDate }: ReportContext): string {
   if (!longestGap) {
     return t('reportDocument.facts.noGap');
   }
@@ -30,10 +30,13 @@ function describeWaist(context: ReportContext): string | null {
 
 /** How the record was kept, and the values that clinics ask for, without their limits. */
 export function renderFacts(context: ReportContext): Markup {
-  const { t, summary, sixMonthWeightChange, formatReadingDifference } = context;
+  const { t, summary, entrySummary, sixMonthWeightChange, formatDate, formatReadingDifference } = context;
   const { loggedDayCount, lateEntryCount } = summary;
   const garment = formatGarment(context, summary.usualGarmentType, summary.usualCompressionClass);
+  const entriesStart = entrySummary.range.start;
   const facts = [
+    entriesStart > summary.range.start &&
+      t('reportDocument.facts.entriesStart', { date: formatDate(entriesStart, 'medium') }),
     t('reportDocument.facts.timeliness', { timelyCount: loggedDayCount - lateEntryCount, lateCount: lateEntryCount }),
     describeLongestGap(context),
     garment && t('reportDocument.facts.garment', { garment }),

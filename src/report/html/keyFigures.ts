@@ -28,10 +28,10 @@ function renderWeightTile(context: ReportContext): Markup {
 }
 
 export function renderKeyFigures(context: ReportContext): Markup {
-  const { t, summary } = context;
+  const { t, summary, entrySummary } = context;
   const { meanHours, sessionTotals, therapyWeekCount } = summary;
   const tiles = [
-    renderTile(t('reportDocument.countOfTotal', { value: summary.loggedDayCount, total: summary.dayCount }), [
+    renderTile(t('reportDocument.countOfTotal', { value: summary.loggedDayCount, total: entrySummary.dayCount }), [
       t('reportDocument.keyFigures.documented'),
     ]),
     renderTile(t('common.days', { count: summary.wornDayCount }), [

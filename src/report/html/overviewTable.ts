@@ -1,4 +1,4 @@
-import { THERAPY_KINDS, type PeriodSummary } from '../../diary';
+import { countDaysInRange, intersectRanges, THERAPY_KINDS, type PeriodSummary } from '../../diary';
 import type { ReportContext } from '../context';
 import { markup, type Markup } from './markup';
 import type { Overview } from './overviewRows';
@@ -8,9 +8,10 @@ const COLUMNS = ['logged', 'worn', 'meanHours', ...THERAPY_KINDS, 'meanPain', 'w
 
 function renderCells(context: ReportContext, label: string, summary: PeriodSummary): Markup {
   const { sessionTotals, weight } = summary;
+  const entryRange = intersectRanges(summary.range, context.entrySummary.range);
   const values: Record<(typeof COLUMNS)[number], string | number> = {
-    logged: `${summary.loggedDayCount}/${summary.dayCount}`,
-    worn: summary.wornDayCount,
+    logged: entryRange ? `${summary.loggedDayCount}/${countDaysInRange(entryRange)}` : NO_VALUE,
+    worn: entryRange ? summary.wornDayCount : NO_VALUE,
     meanHours: formatMean(context, summary.meanHours),
     mld: sessionTotals.mld.count,
     manual: sessionTotals.manual.count,
