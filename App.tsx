@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmationProvider, ErrorBoundary, ThemeProvider, ToastProvider } from './src/components';
+import { ConfirmationProvider, ErrorBoundary, OverlayHost, ThemeProvider, ToastProvider } from './src/components';
 import {
   LocalizationProvider,
   ServicesContext,
@@ -43,13 +42,13 @@ function Content() {
   useEntitlementRefresh();
   return (
     <ToastProvider>
-      <Portal.Host>
+      <OverlayHost>
         <ConfirmationProvider>
           <ErrorBoundary>
             <RootNavigator />
           </ErrorBoundary>
         </ConfirmationProvider>
-      </Portal.Host>
+      </OverlayHost>
     </ToastProvider>
   );
 }

@@ -26,7 +26,7 @@ test.each([
 
 test.each([
   ['  ', 'Please fill this in.'],
-  ['ninety', 'Enter a number, using digits only.'],
+  ['ninety', 'Enter only the number, without a unit.'],
   ['19,99', 'Enter a value from 20 to 350.'],
   ['350.01', 'Enter a value from 20 to 350.'],
 ])('rejects the weight %j with its cause', (text, expected) => {
@@ -53,7 +53,7 @@ test('turns any text into a weight within its range or into a translated message
   const numericText = fc.string({ unit: fc.constantFrom(...'0123456789.,-+e \u00a0'), maxLength: 8 });
   const property = fc.property(fc.oneof(numericText, fc.string({ unit: 'binary' })), (text) => {
     const { success, data, error } = weightField.safeParse(text);
-    expect(success ? data >= 20 && data <= 350 : /^(Please fill|Enter a)/.test(error.issues[0].message)).toBe(true);
+    expect(success ? data >= 20 && data <= 350 : /^(Please fill|Enter )/.test(error.issues[0].message)).toBe(true);
   });
   fc.assert(property, { seed: 20270317, numRuns: 2000 });
 });

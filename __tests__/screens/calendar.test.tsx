@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { answerConfirmation, getButton, pressControl, setPain } from '../support/interactions';
+import { answerConfirmation, getButton, pressControl, selectTab, setPain } from '../support/interactions';
 import { createDayEntries, createDayEntry, createDiary, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function openCalendar(tables = {}) {
   const app = await renderApp({ diary: createDiary(tables) });
-  await pressControl('Calendar', 'tab');
+  await selectTab('Calendar');
   return app;
 }
 
@@ -24,7 +24,7 @@ describe('the month', () => {
   test('speaks a day in German', async () => {
     await renderApp({ diary: createDiary({ dayEntries: [createDayEntry('2027-03-01')] }), locale: 'de-DE' });
 
-    await pressControl('Kalender', 'tab');
+    await selectTab('Kalender');
 
     expect(screen.getByLabelText('Montag, 1. März, Kompression getragen')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { JPEG_FILE, listAllFiles, PDF_FILE } from '../support/files';
-import { enterText, getButton, pressControl } from '../support/interactions';
+import { enterText, getButton, pressControl, selectTab } from '../support/interactions';
 import { createDiary, createProgressPhoto } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -8,7 +8,7 @@ const MEGABYTE = 1024 * 1024;
 
 async function openEditor(initialState = {}) {
   const app = await renderApp({ diary: createDiary(), ...initialState });
-  await pressControl('Documents', 'tab');
+  await selectTab('Documents');
   await pressControl('Add document');
   return app;
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listAllFiles, PDF_FILE } from '../support/files';
-import { enterText, pressControl } from '../support/interactions';
+import { enterText, pressControl, selectTab } from '../support/interactions';
 import { createDiary, createDocument, createPrescription } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -9,7 +9,7 @@ const letter = createDocument('2027-01-21', { title: 'Diagnosis' });
 async function openList(tables, initialState = {}) {
   const files = Object.fromEntries(tables.documents.map(({ filePath }) => [filePath, PDF_FILE.base64]));
   const app = await renderApp({ diary: createDiary(tables), files, ...initialState });
-  await pressControl('Documents', 'tab');
+  await selectTab('Documents');
   return app;
 }
 
@@ -88,7 +88,7 @@ describe('a document', () => {
     await fileSystem.moveFile(fileSystem.documentsDirectory, '/updated/Documents');
     fileSystem.documentsDirectory = '/updated/Documents';
     await app.restart();
-    await pressControl('Documents', 'tab');
+    await selectTab('Documents');
     await pressControl(/^Diagnosis/);
     expect(app.controls.calls.viewedPdfs).toMatchObject([{ base64: PDF_FILE.base64 }]);
   });

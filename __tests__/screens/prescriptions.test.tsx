@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openAnalysis } from '../support/insights';
-import { enterDate, enterText, getButton, pressControl } from '../support/interactions';
+import { enterDate, enterText, getButton, pressControl, selectTab } from '../support/interactions';
 import { createDiary, createDocument, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -59,7 +59,7 @@ describe('tracking a document', () => {
 
   test('prefills the document and its date', async () => {
     await renderApp({ diary: createDiary({ documents: [document] }), premium: true });
-    await pressControl('Documents', 'tab');
+    await selectTab('Documents');
     await pressControl('Options for March slip');
     await pressControl('Track prescription');
     expect(getButton('Issued on: 1 March 2027')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterDate, enterText, getButton, pressControl } from '../support/interactions';
+import { enterDate, enterText, getButton, pressControl, selectTab } from '../support/interactions';
 import { createDayEntries, createDayEntry, createDiary, createDocument, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { CREATE_LABEL, getSharedNames, openReport, runTask } from '../support/reportScreen';
@@ -16,7 +16,7 @@ const getPrintedHtml = (app) => app.controls.calls.printedHtml[0];
 
 test('an empty diary offers the Quick Log in place of a report', async () => {
   await renderApp({ diary: createDiary(), premium: true });
-  await pressControl(/Insights/, 'tab');
+  await selectTab('Insights');
   await pressControl('Report');
   expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
 });

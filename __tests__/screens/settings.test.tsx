@@ -55,3 +55,9 @@ test('returns to the welcome screen after deleting all data', async () => {
   expect(await screen.findByText('Get started')).toBeOnTheScreen();
   expect(await app.readDiary()).toBeNull();
 });
+
+test('hides the screen from screen readers while a dialog is open', async () => {
+  await openSettings();
+  await pressControl('Delete all data');
+  expect(screen.queryByRole('switch', { name: 'Cycle tracking' })).toBeNull();
+});

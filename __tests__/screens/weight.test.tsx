@@ -88,7 +88,7 @@ describe('editor', () => {
   test.each([
     ['', 'Please fill this in.'],
     ['935', 'Enter a value from 20 to 350.'],
-    ['9o', 'Enter a number, using digits only.'],
+    ['9o', 'Enter only the number, without a unit.'],
   ])('"%s" is refused with "%s"', async (text, expectedMessage) => {
     const app = await openWeight();
 

@@ -1,11 +1,11 @@
-import { pressControl } from './interactions';
+import { pressControl, selectTab } from './interactions';
 import { createDiary } from './records';
 import { renderApp } from './renderApp';
 
 /** Starts the app with a diary of `tables`, premium unless `options` says otherwise, and opens the Insights tab. */
 export async function openInsights(tables = {}, options = {}) {
   const app = await renderApp({ diary: createDiary(tables), premium: true, ...options });
-  await pressControl('Insights', 'tab');
+  await selectTab('Insights');
   return app;
 }
 

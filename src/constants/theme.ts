@@ -133,6 +133,22 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/**
+ * Larger text grows less, as in Android's nonlinear font scaling. Headings thus stay larger than body text, and a long
+ * German word fits on one line.
+ */
+export const MAX_FONT_SCALES: Record<keyof typeof TYPOGRAPHY, number> = {
+  title: 1.3,
+  figure: 1.5,
+  section: 1.5,
+  bodyStrong: 1.6,
+  body: 1.6,
+  label: 1.75,
+  secondary: 1.75,
+  captionStrong: 2,
+  caption: 2,
+};
+
 export const SPACING = { tiny: 4, small: 8, gap: 12, gutter: 16, large: 24 } as const;
 
 export const RADII = { control: 12, button: 14, card: 16, sheet: 20, tabBar: 28, round: 999 } as const;

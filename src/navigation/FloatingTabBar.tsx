@@ -1,16 +1,19 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText, Icon } from '../components';
 import { RADII, SPACING } from '../constants/theme';
 import { createThemedStyles, useServices, useTheme } from '../hooks';
+import { TabBarScrim } from './TabBarScrim';
 import { TABS } from './tabs';
 
 const BAR_HEIGHT = 64;
 const BAR_PADDING = 5;
 const INDICATOR_SPRING = { damping: 22, stiffness: 240, mass: 0.7 };
+/** iOS has no trait for `tab`, and would announce no control at all. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const NARROW_SCREEN_WIDTH = 360;
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -39,38 +42,41 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, left: sideInset, right: sideInset }]}>
-      <View style={styles.surface}>
-        <BlurSurface style={StyleSheet.absoluteFill} colorScheme={colorScheme} fallbackColor={colors.tabBar} />
-      </View>
-      <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
-      {TABS.map(({ name, labelKey, icon, activeIcon }, index) => {
-        const isActive = index === activeIndex;
-        const color = isActive ? 'text' : 'secondaryText';
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-selected={isActive}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={t(labelKey)}
-            onPress={() => selectTab(name, index)}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressedTab]}
-          >
-            <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-            <AppText
-              variant="captionStrong"
-              color={color}
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={isNarrow ? styles.narrowLabel : styles.label}
+    <>
+      <TabBarScrim height={bottom + BAR_HEIGHT + SPACING.gap} />
+      <View role="tablist" style={[styles.bar, { bottom, left: sideInset, right: sideInset }]}>
+        <View style={styles.surface}>
+          <BlurSurface style={StyleSheet.absoluteFill} colorScheme={colorScheme} fallbackColor={colors.tabBar} />
+        </View>
+        <Animated.View style={[styles.indicator, { width: tabWidth }, indicatorStyle]} />
+        {TABS.map(({ name, labelKey, icon, activeIcon }, index) => {
+          const isActive = index === activeIndex;
+          const color = isActive ? 'text' : 'secondaryText';
+          return (
+            <Pressable
+              key={name}
+              role={TAB_ROLE}
+              aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(labelKey)}
+              onPress={() => selectTab(name, index)}
+              style={({ pressed }) => [styles.tab, pressed && styles.pressedTab]}
             >
-              {t(labelKey)}
-            </AppText>
-          </Pressable>
-        );
-      })}
-    </View>
+              <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+              <AppText
+                variant="captionStrong"
+                color={color}
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={isNarrow ? styles.narrowLabel : styles.label}
+              >
+                {t(labelKey)}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

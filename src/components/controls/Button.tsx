@@ -46,6 +46,8 @@ export function Button({
 
   return (
     <Touchable
+      // Without a label, TalkBack keeps announcing "busy" after the button was busy once.
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
@@ -53,13 +55,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={getContentColor(theme, color)} />}
       {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 22} color={color} />}
-      <AppText
-        variant={isCompact ? 'label' : 'bodyStrong'}
-        color={color}
-        isCentered
-        maxFontSizeMultiplier={1.6}
-        style={styles.label}
-      >
+      <AppText variant={isCompact ? 'label' : 'bodyStrong'} color={color} isCentered style={styles.label}>
         {label}
       </AppText>
     </Touchable>

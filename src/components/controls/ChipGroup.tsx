@@ -29,7 +29,7 @@ export function ChipGroup<T extends string | number>(props: ChipGroupProps<T>) {
           label={getLabel(option)}
           isSelected={option === value}
           onPress={() => (option === value ? onClear?.() : onChange(option))}
-          style={styles.sharedWidth}
+          style={[styles.sharedWidth, options.length === 5 && styles.thirdWidth]}
         />
       ))}
     </View>
@@ -69,4 +69,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   // The free width becomes the padding, so that a row wraps as late as possible.
   sharedWidth: { flexGrow: 1, paddingHorizontal: SPACING.tiny },
+  // Five chips break into three and two, so that none stands alone on a row.
+  thirdWidth: { minWidth: '28%' },
 });

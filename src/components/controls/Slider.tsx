@@ -82,7 +82,7 @@ export function Slider({ position: callerPosition, trackFill, scale, ...adjustab
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   slider: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
   trackArea: { height: SLIDER_THUMB_SIZE + 4, justifyContent: 'center' },
   track: {
@@ -97,8 +97,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: SLIDER_THUMB_SIZE,
     height: SLIDER_THUMB_SIZE,
     borderRadius: RADII.round,
-    borderWidth: 1,
-    borderColor: colors.track,
+    borderWidth: 1.5,
+    // Outlines the white thumb on the light theme's white card.
+    borderColor: colorScheme === 'light' ? colors.secondaryText : colors.onAction,
     backgroundColor: colors.onAction,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   },

@@ -22,8 +22,7 @@ export function stepValue({ value, range, step = 1 }: AdjustableValue, direction
 export function createAdjustableProps(adjustable: AdjustableValue): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
-    // iOS derives the adjustable trait from `accessibilityRole` only.
+    // Not `role`: iOS maps its value `slider` to no trait.
     accessibilityRole: 'adjustable',
     'aria-label': adjustable.label,
     'aria-valuemin': adjustable.range.min,

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, type Theme, type Tone } from '../../constants/theme';
+import { MAX_FONT_SCALES, TYPOGRAPHY, type Theme, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
@@ -12,10 +12,6 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-/** Text that is large already grows less, so that a long German word still fits on one line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.3, figure: 1.5, section: 1.5 };
-const DEFAULT_MAX_FONT_SCALE = 2;
-
 export function getContentColor({ colors, tones }: Theme, color: ContentColor): string {
   const isTone = (name: ContentColor): name is Tone => name in tones;
   return isTone(color) ? tones[color].foreground : colors[color];
@@ -26,7 +22,7 @@ export function AppText({ variant = 'body', color, isCentered, style, ...textPro
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       android_hyphenationFrequency="normal"
       style={[
         variantStyles[variant],

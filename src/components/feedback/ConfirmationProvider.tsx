@@ -1,7 +1,6 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../../constants/theme';
 import {
   ConfirmationContext,
@@ -11,6 +10,7 @@ import {
 } from '../../hooks';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
+import { Overlay } from '../layout/Overlay';
 
 interface PendingConfirmation {
   request: ConfirmationRequest;
@@ -47,38 +47,27 @@ function ConfirmationDialog({ request, onAnswer }: ConfirmationDialogProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.container}
-      >
-        <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.texts}>
-            <AppText variant="section" role="heading">
-              {request.title}
-            </AppText>
-            <AppText color="secondaryText">{request.message}</AppText>
-          </ScrollView>
-          <Button
-            label={request.confirmLabel}
-            variant={request.isDestructive ? 'destructive' : 'primary'}
-            onPress={() => onAnswer(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={() => onAnswer(false)}
-          />
-        </View>
-      </Modal>
-    </Portal>
+    <Overlay onDismiss={() => onAnswer(false)} contentContainerStyle={styles.container}>
+      <View role="alertdialog" aria-label={request.title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.texts}>
+          <AppText variant="section" role="heading">
+            {request.title}
+          </AppText>
+          <AppText color="secondaryText">{request.message}</AppText>
+        </ScrollView>
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onAnswer(true)}
+        />
+        <Button label={request.cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => onAnswer(false)} />
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { maxHeight: '90%', marginHorizontal: SPACING.large, borderRadius: RADII.sheet },
+  container: { maxHeight: '90%', marginHorizontal: SPACING.gutter, borderRadius: RADII.sheet },
   dialog: {
     flexShrink: 1,
     gap: SPACING.small,

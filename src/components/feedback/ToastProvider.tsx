@@ -1,11 +1,13 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles, ToastContext, type Toast } from '../../hooks';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
+
+const HEADER_HEIGHT = 56;
 
 const KINDS = {
   success: { icon: 'check-circle', color: 'green', durationMs: 3000 },
@@ -18,8 +20,9 @@ interface ToastMessage {
   text: string;
 }
 
-/** Shows toasts at the top of the screen, where neither the keyboard nor a Save button competes with them. */
+/** Shows toasts below the header, where they cover neither Back nor Save and the keyboard cannot cover them. */
 export function ToastProvider({ children }: PropsWithChildren) {
+  const styles = useStyles();
   const [message, setMessage] = useState<ToastMessage | null>(null);
 
   const toast = useMemo<Toast>(() => {
@@ -34,7 +37,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={toast}>
       {children}
-      {message && <ToastSnackbar key={message.sequenceNumber} message={message} />}
+      <View style={styles.layer}>{message && <ToastSnackbar key={message.sequenceNumber} message={message} />}</View>
     </ToastContext>
   );
 }
@@ -50,8 +53,7 @@ function ToastSnackbar({ message }: { message: ToastMessage }) {
       duration={durationMs}
       onDismiss={() => setIsVisible(false)}
       accessibilityLiveRegion="none"
-      pointerEvents="none"
-      wrapperStyle={[styles.wrapper, { top }]}
+      wrapperStyle={[styles.wrapper, { top: top + HEADER_HEIGHT }]}
       style={styles.snackbar}
     >
       <View role="status" style={styles.content}>
@@ -65,6 +67,8 @@ function ToastSnackbar({ message }: { message: ToastMessage }) {
 }
 
 const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  // A toast never takes a touch.
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   wrapper: { bottom: 'auto' },
   snackbar: {
     marginHorizontal: SPACING.gutter,

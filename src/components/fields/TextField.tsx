@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { AppText } from '../display/AppText';
 import { Field, useFieldBoxStyles, type FieldLabelProps } from './Field';
@@ -43,7 +43,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
           onBlur={() => setIsFocused(false)}
           enterKeyHint={inputProps.multiline ? undefined : 'done'}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           placeholderTextColor={colors.secondaryText}
           cursorColor={tones.accent.foreground}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

@@ -62,6 +62,7 @@ export function FileSourcePicker({ selection, error, onSelect }: FileSourcePicke
         {SOURCES[kind].map((source) => (
           <Touchable
             key={source}
+            aria-label={t(`documents.sources.${source}`)}
             aria-busy={source === pendingSource}
             disabled={pendingSource !== null}
             onPress={() => handlePress(source)}

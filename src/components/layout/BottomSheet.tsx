@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../../constants/theme';
+import { Overlay } from './Overlay';
 import { SheetSurface, type SheetProps } from './SheetSurface';
 
 /**
@@ -9,19 +8,10 @@ import { SheetSurface, type SheetProps } from './SheetSurface';
  * Its content renders outside the navigator, so it cannot call navigation hooks. A form belongs in a `SheetScreen`.
  */
 export function BottomSheet({ onClose, ...sheetProps }: SheetProps & { onClose: () => void }) {
-  const { t } = useTranslation();
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.cancel')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-      >
-        <SheetSurface {...sheetProps} onClose={onClose} />
-      </Modal>
-    </Portal>
+    <Overlay onDismiss={onClose} style={styles.wrapper} contentContainerStyle={styles.container}>
+      <SheetSurface {...sheetProps} onClose={onClose} />
+    </Overlay>
   );
 }
 

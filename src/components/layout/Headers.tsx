@@ -53,7 +53,7 @@ export function StackHeader({ title, isModal, action }: StackHeaderProps) {
       />
       <View style={[styles.flexible, styles.centered]}>
         {typeof title === 'string' ? (
-          <AppText variant="section" role="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <AppText variant="section" role="heading" isCentered numberOfLines={2} maxFontSizeMultiplier={1.15}>
             {title}
           </AppText>
         ) : (

@@ -7,6 +7,7 @@ export const common: typeof english = {
   cancel: 'Abbrechen',
   close: 'Schließen',
   delete: 'Löschen',
+  dismiss: 'Ausblenden',
   done: 'Fertig',
   edit: 'Bearbeiten',
   save: 'Speichern',
@@ -53,7 +54,7 @@ export const common: typeof english = {
   },
   validation: {
     required: 'Bitte fülle dieses Feld aus.',
-    notANumber: 'Gib eine Zahl ein, nur mit Ziffern.',
+    notANumber: 'Gib nur die Zahl ein, ohne Einheit.',
     notAWholeNumber: 'Gib eine ganze Zahl ein.',
     outOfRange: 'Gib einen Wert von {{min}} bis {{max}} ein.',
     heightInCentimetres: 'Gib deine Größe in Zentimetern an, zum Beispiel 165.',

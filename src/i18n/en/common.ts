@@ -5,6 +5,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   save: 'Save',
@@ -50,7 +51,7 @@ export const common = {
   },
   validation: {
     required: 'Please fill this in.',
-    notANumber: 'Enter a number, using digits only.',
+    notANumber: 'Enter only the number, without a unit.',
     notAWholeNumber: 'Enter a whole number.',
     outOfRange: 'Enter a value from {{min}} to {{max}}.',
     heightInCentimetres: 'Enter your height in centimetres, for example 165.',

@@ -28,9 +28,7 @@ export function AnalysisCard({ analysis, finding, isWarning, children }: Analysi
           </AppText>
           <Icon name="chevron-right" size={20} color="secondaryText" />
         </View>
-        <AppText variant="section" maxFontSizeMultiplier={1.7}>
-          {finding.title}
-        </AppText>
+        <AppText variant="section">{finding.title}</AppText>
         <AppText variant="secondary">{finding.detail}</AppText>
       </View>
       {children}

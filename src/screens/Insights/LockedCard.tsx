@@ -26,9 +26,7 @@ export function LockedCard({ analysis }: { analysis: Analysis }) {
       <View style={styles.panel}>
         <BlurSurface style={StyleSheet.absoluteFill} colorScheme={colorScheme} fallbackColor={colors.card} />
         <View style={styles.header}>
-          <AppText variant="section" maxFontSizeMultiplier={1.7}>
-            {t(`insights.analyses.${analysis}.name`)}
-          </AppText>
+          <AppText variant="section">{t(`insights.analyses.${analysis}.name`)}</AppText>
           <Pill tone="grey" icon="lock-outline" label={t('common.premium')} />
         </View>
         <AppText variant="secondary">{t(`insights.analyses.${analysis}.description`)}</AppText>

@@ -1,2 +1,1 @@
 export { MeasurementEditor } from './MeasurementEditor';
-export { SiteChips } from './SiteChips';

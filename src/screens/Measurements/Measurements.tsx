@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton, Button, EmptyState, ReadingList, Screen, StackHeader, TrendCard } from '../../components';
-import { listMeasurementReadings, subtractDecimals, type MeasurementReading } from '../../diary';
+import {
+  AddButton,
+  Button,
+  ChipStrip,
+  EmptyState,
+  ReadingList,
+  Screen,
+  StackHeader,
+  TrendCard,
+} from '../../components';
+import { listMeasurementReadings, MEASUREMENT_SITES, subtractDecimals, type MeasurementReading } from '../../diary';
 import { useBodyFormatter, useDeleteReading, useDiary, useFormatter, useToday } from '../../hooks';
-import { SiteChips } from '../MeasurementEditor';
 import { useShownSite } from './useShownSite';
 
 export function Measurements() {
@@ -36,20 +44,26 @@ export function Measurements() {
 
   return (
     <Screen header={<StackHeader title={t('weight.measurements.title')} />}>
+      {hasMeasurements && (
+        <ChipStrip
+          accessibilityLabel={t('weight.measurements.site')}
+          options={MEASUREMENT_SITES}
+          getLabel={(option) => t(`record.measurementSite.${option}`)}
+          value={site}
+          onChange={setSite}
+        />
+      )}
       <ReadingList
         readings={readings}
         header={
-          <>
-            {hasMeasurements && <SiteChips value={site} onChange={setSite} />}
-            <TrendCard
-              title={siteName}
-              points={points}
-              formatValue={({ value }) => formatAmount(value, 'cm')}
-              describeChange={(point, firstPoint) =>
-                describeChange(subtractDecimals(point.value, firstPoint.value), 'cm', firstPoint.date)
-              }
-            />
-          </>
+          <TrendCard
+            title={siteName}
+            points={points}
+            formatValue={({ value }) => formatAmount(value, 'cm')}
+            describeChange={(point, firstPoint) =>
+              describeChange(subtractDecimals(point.value, firstPoint.value), 'cm', firstPoint.date)
+            }
+          />
         }
         emptyState={
           <EmptyState

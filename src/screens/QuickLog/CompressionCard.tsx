@@ -50,6 +50,7 @@ function GarmentFields({ control }: DayLogSectionProps) {
           value={compressionClass.value}
           onChange={compressionClass.onChange}
           onClear={() => compressionClass.onChange(null)}
+          style={styles.classes}
         />
       </LabelledRow>
       <ChipGroup
@@ -92,5 +93,7 @@ function LabelledRow({ label, children }: PropsWithChildren<{ label: string }>) 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.small, paddingTop: SPACING.small },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.small },
+  // On a phone, Yoga stretches a group of growing chips to the full width of the row.
+  classes: { flexShrink: 1 },
 });

@@ -2,13 +2,12 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { AddButton, Button, EmptyState, Screen, SessionCard, TabHeader } from '../../components';
+import { AddButton, Button, ChipStrip, EmptyState, Screen, SessionCard, TabHeader } from '../../components';
 import { THERAPY_KIND_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
-import { getSessionUnits, groupSessionsByWeek } from '../../diary';
+import { getSessionUnits, groupSessionsByWeek, THERAPY_KINDS } from '../../diary';
 import { useContentPadding, useDiary } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { KindFilter } from './KindFilter';
 import { WeekHeader } from './WeekHeader';
 
 export function Therapy({ route }: ScreenProps<'Therapy'>) {
@@ -31,7 +30,13 @@ export function Therapy({ route }: ScreenProps<'Therapy'>) {
   return (
     <Screen header={<TabHeader title={t('common.tabs.therapy')} />}>
       {(therapySessions.length > 0 || kind) && (
-        <KindFilter kind={kind} onChange={(selectedKind) => navigation.setParams({ kind: selectedKind })} />
+        <ChipStrip
+          accessibilityLabel={t('therapy.filter')}
+          options={[undefined, ...THERAPY_KINDS]}
+          getLabel={(option) => (option ? t(`record.therapyKindShort.${option}`) : t('therapy.allKinds'))}
+          value={kind}
+          onChange={(selectedKind) => navigation.setParams({ kind: selectedKind })}
+        />
       )}
       <SectionList
         // Another filter starts at the top.
