@@ -78,6 +78,11 @@ describe('the schedule', () => {
     expect(listScheduledTimes(app)).toEqual([]);
   });
 
+  test('asks for permission when an enabled reminder arrives on a phone that has not asked yet', async () => {
+    const app = await renderWithReminder({ outcomes: { notificationPermission: 'undetermined' } });
+    expect(listScheduledTimes(app)).toEqual(['evening 23:30']);
+  });
+
   test('stores the id of the notification', async () => {
     const app = await renderWithReminder();
     expect((await app.readStoredData()).reminders[1].scheduledId).toBe('reminder-evening');
@@ -124,11 +129,17 @@ describe('a pressed reminder', () => {
   test('in the morning opens no form', async () => {
     const app = await renderWithReminder();
     await app.pressReminder('morning');
-    expect(screen.queryByRole('slider', { name: 'Pain' })).toBeNull();
+    expect(screen.queryByRole('adjustable', { name: 'Pain' })).toBeNull();
   });
 });
 
 describe('the offer after the first entry', () => {
+  test('is not yet open when the second tap of a double tap arrives', async () => {
+    const app = await logFirstDay();
+    await app.advanceTime(450);
+    expect(screen.queryByText('Not now')).toBeNull();
+  });
+
   test('turns on both reminders', async () => {
     const app = await logFirstDay();
     await pressControl('Turn on reminders');

@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, BottomSheet, Button, FeatureRow } from '../../components';
 import { REMINDER_ICONS } from '../../constants/icons';
 import { useCommit, useCommitPreferences, useFormatter, useServices, useStoredData, useToast } from '../../hooks';
+
+/** Keeps the second tap of a double tap on Save from answering the offer. */
+const OFFER_DELAY_MS = 700;
 
 /** Offers both reminders once, when the user returns to the tabs after saving her first entry. */
 export function ReminderOffer() {
@@ -11,12 +14,17 @@ export function ReminderOffer() {
   const wasOffered = useStoredData((data) => data.preferences.remindersOffered);
   const hasReminder = useStoredData((data) => data.reminders.some(({ enabled }) => enabled));
   const [isPending, setIsPending] = useState(!hasEntries);
-  const isFocused = useIsFocused();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const isDue = useIsFocused() && isPending && hasEntries && !wasOffered && !hasReminder;
 
-  if (!isPending || !hasEntries || wasOffered || hasReminder || !isFocused) {
-    return null;
-  }
-  return <ReminderOfferSheet onAnswer={() => setIsPending(false)} />;
+  useEffect(() => {
+    if (isDue) {
+      const timer = setTimeout(() => setHasDelayElapsed(true), OFFER_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isDue]);
+
+  return isDue && hasDelayElapsed && <ReminderOfferSheet onAnswer={() => setIsPending(false)} />;
 }
 
 function ReminderOfferSheet({ onAnswer }: { onAnswer: () => void }) {
