@@ -75,3 +75,13 @@ test('a confirmed refund removes premium', async () => {
   await app.enterForeground();
   expect(await readIsPremium(app)).toBe(false);
 });
+
+test('a refund closes an open premium screen', async () => {
+  const app = await renderApp({ diary: createDiary(), premium: true });
+  await pressControl(/^Clinic report/);
+  expect(screen.getByText('Nothing to report yet')).toBeOnTheScreen();
+  app.controls.setOutcomes({ ownership: 'notOwned' });
+  await app.enterForeground();
+  await app.advanceTime(2000);
+  expect(screen.queryByText('Nothing to report yet')).toBeNull();
+});

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { JPEG_FILE, listAllFiles } from '../support/files';
-import { getButton, pressControl } from '../support/interactions';
+import { getButton, pressControl, selectTab } from '../support/interactions';
 import { createDiary, createProgressPhoto } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -14,7 +14,7 @@ const threePhotos = [
 async function openPhotos(progressPhotos, initialState = {}) {
   const files = Object.fromEntries(progressPhotos.map(({ filePath }) => [filePath, JPEG_FILE.base64]));
   const app = await renderApp({ diary: createDiary({ progressPhotos }), files, premium: true, ...initialState });
-  await pressControl('Insights', 'tab');
+  await selectTab('Insights');
   await pressControl(/Photo comparison/);
   return app;
 }
@@ -85,4 +85,23 @@ test('compares the earlier photo with the later one, whichever was selected firs
   await pressControl('2 January 2027, Upper arms', 'checkbox');
   await pressControl('Compare');
   expect(await screen.findByText('2 months, 12 days apart')).toBeOnTheScreen();
+});
+
+describe('after a refund', () => {
+  async function openPhotosFromSettings() {
+    await renderApp({ diary: createDiary({ progressPhotos: threePhotos }) });
+    await pressControl('Settings');
+    await pressControl('Progress photos');
+  }
+
+  test('the photos open from Settings', async () => {
+    await openPhotosFromSettings();
+    expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  });
+
+  test.each(['Add photo', 'Compare'])('%s opens the paywall', async (buttonName) => {
+    await openPhotosFromSettings();
+    await pressControl(buttonName);
+    expect(screen.getByText('Buy for €9.99')).toBeOnTheScreen();
+  });
 });

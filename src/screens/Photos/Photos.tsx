@@ -14,7 +14,7 @@ import {
   StackHeader,
 } from '../../components';
 import { SPACING } from '../../constants/theme';
-import { createThemedStyles, useBottomInset, useDiary, useIsLargeText } from '../../hooks';
+import { createThemedStyles, useBottomInset, useDiary, useIsLargeText, useIsPremium } from '../../hooks';
 import { PhotoTile } from './PhotoTile';
 import { usePhotoPair } from './usePhotoPair';
 
@@ -30,7 +30,20 @@ export function Photos() {
   const newestFirst = useMemo(() => [...progressPhotos].reverse(), [progressPhotos]);
   const { selectedIds, togglePhoto } = usePhotoPair(progressPhotos);
   const [beforeId, afterId] = selectedIds;
-  const addPhoto = () => navigation.navigate('PhotoEditor');
+  const isPremium = useIsPremium();
+
+  // After a refund, Settings opens this screen so that she can still see and delete her photos.
+  function addPhoto() {
+    navigation.navigate(isPremium ? 'PhotoEditor' : 'Paywall');
+  }
+
+  function comparePhotos() {
+    if (!isPremium) {
+      navigation.navigate('Paywall');
+    } else if (beforeId && afterId) {
+      navigation.navigate('PhotoComparison', { photoIds: [beforeId, afterId] });
+    }
+  }
 
   if (progressPhotos.length === 0) {
     return (
@@ -75,9 +88,7 @@ export function Photos() {
             label={afterId ? t('photos.compare') : t('photos.selectedCount', { count: selectedIds.length })}
             icon="compare"
             isDisabled={!afterId}
-            onPress={() =>
-              beforeId && afterId && navigation.navigate('PhotoComparison', { photoIds: [beforeId, afterId] })
-            }
+            onPress={comparePhotos}
           />
         )}
       </View>

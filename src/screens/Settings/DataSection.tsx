@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '../../components';
-import { useConfirmation, useDiary, useLastBackupText, useStore, useToast } from '../../hooks';
+import { useConfirmation, useDiary, useIsPremium, useLastBackupText, useStore, useToast } from '../../hooks';
 
 export function DataSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lastBackupText = useLastBackupText();
-  const { dayEntries } = useDiary();
+  const { dayEntries, progressPhotos } = useDiary();
+  const isPremium = useIsPremium();
   const store = useStore();
   const toast = useToast();
   const requestConfirmation = useConfirmation();
@@ -44,6 +45,14 @@ export function DataSection() {
           title={t('onboarding.restore')}
           onPress={() => navigation.navigate('Restore')}
         />
+        {!isPremium && progressPhotos.length > 0 && (
+          <ListRow
+            icon="image-multiple-outline"
+            tone="purple"
+            title={t('photos.title')}
+            onPress={() => navigation.navigate('Photos')}
+          />
+        )}
         <ListRow icon="trash-can-outline" tone="red" title={t('settings.deleteAll.label')} onPress={handleDeleteAll} />
       </ListGroup>
     </>
