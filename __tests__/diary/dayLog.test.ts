@@ -30,6 +30,16 @@ describe('the initial values', () => {
     });
   });
 
+  test('do not carry over zero hours', () => {
+    const dayEntries = [createDayEntry('2027-06-15', { compressionHours: 0 })];
+    expect(createDayLogDraft(createDiary({ dayEntries }), TODAY).compressionHours).toBe(8);
+  });
+
+  test('keep the zero hours of the day itself', () => {
+    const dayEntries = [createDayEntry(TODAY, { compressionHours: 0 })];
+    expect(createDayLogDraft(createDiary({ dayEntries }), TODAY).compressionHours).toBe(0);
+  });
+
   test('take the garment from the latest worn entry', () => {
     const dayEntries = [
       createDayEntry('2027-06-14'),

@@ -17,6 +17,11 @@ describe('summarizeLastMonth', () => {
     expect(summarizeLastMonth(diary, TODAY).range).toEqual({ start: '2027-02-16', end: '2027-03-17' });
   });
 
+  test('counts the days of a new diary from its first entry', () => {
+    const diary = createDiary({ dayEntries: createDayEntries(TODAY, 7) });
+    expect(summarizeLastMonth(diary, TODAY).diaryDayCount).toBe(7);
+  });
+
   test('lists the status of each day, oldest first', () => {
     const dayEntries = [createDayEntry('2027-03-15', { compressionWorn: false }), createDayEntry(TODAY)];
     const { days } = summarizeLastMonth(createDiary({ dayEntries }), TODAY);

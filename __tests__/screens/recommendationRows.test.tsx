@@ -38,7 +38,7 @@ test.each([
   ['Fewer compression days', '0% of logged days, after 100%', createChangedWeekTables({ compressionWorn: false })],
   ['Log yesterday', 'still counts as on time', { dayEntries: createDayEntries('2027-03-15', 3) }],
   ['Back up your diary', 'keeps your record safe', { dayEntries: createDayEntries(TODAY, 31) }],
-  ['Every compression day counts', '3 of 6 days so far.', { dayEntries: createDayEntries('2027-03-13', 3) }],
+  ['Every compression day counts', 'Worn on 3 of 6 days.', { dayEntries: createDayEntries('2027-03-13', 3) }],
   [
     'Add a therapy session',
     'One drainage or manual therapy session a week',

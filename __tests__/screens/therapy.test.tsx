@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { answerConfirmation, enterDate, enterText, pressControl } from '../support/interactions';
+import { answerConfirmation, enterDate, enterText, pressControl, selectTab } from '../support/interactions';
 import { createDiary, createPrescription, createSession } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 async function openTherapy(tables = {}) {
   const app = await renderApp({ diary: createDiary(tables) });
-  await pressControl('Therapy', 'tab');
+  await selectTab('Therapy');
   return app;
 }
 
@@ -109,6 +109,16 @@ describe('a new session', () => {
     await pressControl('No prescription', 'radio');
 
     await enterDate(app, 'Date', '2027-03-10');
+
+    expect(await saveSessions(app)).toMatchObject([{ prescriptionId: null }]);
+  });
+
+  test('drops a chosen prescription that is not valid on the new date', async () => {
+    const app = await openEditor({ prescriptions: [createPrescription('2027-03-03', '2027-05-01')] });
+    await pressControl('No prescription', 'radio');
+    await pressControl(/^3 March/, 'radio');
+
+    await enterDate(app, 'Date', '2027-03-01');
 
     expect(await saveSessions(app)).toMatchObject([{ prescriptionId: null }]);
   });

@@ -49,6 +49,8 @@ const GERMAN_PATTERNS: DatePatterns = {
   dayMonthShort: 'd. MMM',
   weekdayLong: 'EEEE, d. MMMM',
   weekdayShort: 'EEE, d. MMM',
+  monthYearShort: 'MMM yyyy',
+  monthShort: 'MMM',
 };
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];

@@ -44,7 +44,8 @@ export function createDayLogDraft(diary: Diary, date: LocalDate): DayLogDraft {
   return {
     date,
     compressionWorn: entry?.compressionWorn ?? true,
-    compressionHours: wornEntry?.compressionHours ?? DEFAULT_COMPRESSION_HOURS,
+    // Zero hours stay on their own day: carried over, they would go unnoticed into every later entry.
+    compressionHours: entry?.compressionHours ?? (wornEntry?.compressionHours || DEFAULT_COMPRESSION_HOURS),
     compressionClass: wornEntry?.compressionClass ?? null,
     garmentType: wornEntry?.garmentType ?? null,
     notWornReason: entry?.notWornReason ?? null,

@@ -19,7 +19,7 @@ export const backup: typeof english = {
   collections: {
     profile: 'Profil',
     dayEntries: 'Tage',
-    therapySessions: 'Therapien',
+    therapySessions: 'Therapieeinheiten',
     weightEntries: 'Gewichte',
     measurements: 'Umfänge',
     documents: 'Unterlagen',
@@ -47,8 +47,8 @@ export const backup: typeof english = {
     missingFiles_other: '{{count}} Dateien fehlten schon bei dieser Sicherung. Du kannst sie neu anhängen.',
     confirm: 'Sicherung übernehmen',
     replace: 'Mein Tagebuch ersetzen',
-    documents_one: '{{count}} Unterlage',
-    documents_other: '{{count}} Unterlagen',
+    documents_one: '{{count}} Dokument',
+    documents_other: '{{count}} Dokumente',
     done: 'Wiederhergestellt: {{days}}, {{sessions}}, {{documents}}',
   },
   refusals: {
@@ -74,11 +74,11 @@ export const backup: typeof english = {
     },
     missingFile: {
       title: 'In dieser Sicherung fehlt eine Datei',
-      hint: 'Sie nennt eine Unterlage oder ein Foto, das sie nicht enthält. Versuche die Originaldatei.',
+      hint: 'Sie nennt ein Dokument oder ein Foto, das sie nicht enthält. Versuche die Originaldatei.',
     },
     checksumMismatch: {
       title: 'Eine Datei dieser Sicherung wurde verändert',
-      hint: 'Eine Unterlage oder ein Foto weicht vom gesicherten Stand ab. Versuche eine andere Kopie.',
+      hint: 'Ein Dokument oder ein Foto weicht vom gesicherten Stand ab. Versuche eine andere Kopie.',
     },
     storageFull: { title: 'Dein Handy ist zu voll', hint: 'Gib Speicher frei und versuche es erneut.' },
     failed: {

@@ -43,8 +43,8 @@ export const calendar: typeof english = {
     deletion: {
       title: 'Diesen Eintrag löschen?',
       message: 'Der {{date}} zählt dann nicht mehr als dokumentierter Tag.',
-      sessionsStay_one: 'Seine Therapieeinheit bleibt in deinem Tagebuch.',
-      sessionsStay_other: 'Seine {{count}} Therapieeinheiten bleiben in deinem Tagebuch.',
+      sessionsStay_one: 'Die Therapieeinheit dieses Tages bleibt in deinem Tagebuch.',
+      sessionsStay_other: 'Die {{count}} Therapieeinheiten dieses Tages bleiben in deinem Tagebuch.',
       done: 'Eintrag gelöscht',
     },
   },

@@ -12,7 +12,7 @@ export const checklist: typeof english = {
     title: '{{target}} Tage dokumentiert',
     hint_one: 'Noch ein Tag',
     hint_other: 'Noch {{count}} Tage',
-    completeHint: 'Trage bis zu deinem Termin weiter ein',
+    completeHint: 'Trag bis zu deinem Termin weiter ein',
   },
   compression: {
     title: 'Kompression belegt',
@@ -28,9 +28,9 @@ export const checklist: typeof english = {
     title: 'Vollständiges Profil',
     completeHint: 'Größe, Geburtsdatum, Therapiebeginn und BMI-Grenze sind eingetragen',
     missing: {
-      heightCm: 'Trage deine Größe ein',
-      birthDate: 'Trage dein Geburtsdatum ein',
-      both: 'Trage deine Größe und dein Geburtsdatum ein',
+      heightCm: 'Trag deine Größe ein',
+      birthDate: 'Trag dein Geburtsdatum ein',
+      both: 'Trag deine Größe und dein Geburtsdatum ein',
     },
   },
   weight: {
@@ -62,7 +62,7 @@ export const checklist: typeof english = {
       title: 'Taille ÷ Größe',
       range: 'Gefragt bei einem BMI von {{min}} bis {{max}}.',
       limit: 'Grenze in deinem Alter: {{limit}}.',
-      noBirthDate: 'Die Grenze hängt vom Alter ab: Trage dein Geburtsdatum im Profil ein.',
+      noBirthDate: 'Die Grenze hängt vom Alter ab: Trag dein Geburtsdatum im Profil ein.',
       add: 'Taille eintragen',
     },
     source:

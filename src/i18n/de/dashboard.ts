@@ -45,7 +45,7 @@ export const dashboard: typeof english = {
       basis: 'Aus {{weight}} am {{date}}',
       missing: {
         weight: { value: 'Kein Gewicht', basis: 'Diese Ampel startet mit deinem ersten Gewicht.' },
-        height: { value: 'Größe fehlt', basis: 'Trage deine Größe ein, um deinen BMI zu sehen.' },
+        height: { value: 'Größe fehlt', basis: 'Trag deine Größe ein, um deinen BMI zu sehen.' },
       },
       from: 'Ab {{value}}',
       below: 'Unter {{value}}',
@@ -72,7 +72,7 @@ export const dashboard: typeof english = {
       unitsLeft_one: 'Noch {{count}} Einheit, gültig bis {{date}}.',
       unitsLeft_other: 'Noch {{count}} Einheiten, gültig bis {{date}}.',
       usedUp: 'Alle Einheiten sind genutzt. Frag deine Praxis nach der nächsten Verordnung.',
-      expired: 'Deine galt bis {{date}}. Frag deine Praxis nach der nächsten.',
+      expired: 'Deine Verordnung galt bis {{date}}. Frag deine Praxis nach der nächsten.',
     },
     earlyWarning: {
       pain: {
@@ -97,8 +97,8 @@ export const dashboard: typeof english = {
     createReport: { title: 'Dein Nachweis ist vollständig', hint: 'Erstelle den Bericht für deine Klinik.' },
     compression: {
       title: 'Jeder Tag mit Kompression zählt',
-      hint_one: 'Bisher {{wornDayCount}} von {{count}} Tag. Fehlende Tage kannst du im Kalender nachtragen.',
-      hint_other: 'Bisher {{wornDayCount}} von {{count}} Tagen. Fehlende Tage kannst du im Kalender nachtragen.',
+      hint_one: 'An {{wornDayCount}} von {{count}} Tag getragen. Tage ohne Eintrag gelten als nicht getragen.',
+      hint_other: 'An {{wornDayCount}} von {{count}} Tagen getragen. Tage ohne Eintrag gelten als nicht getragen.',
     },
     therapy: {
       title: 'Therapie eintragen',
@@ -112,7 +112,7 @@ export const dashboard: typeof english = {
     completeProfile: { title: 'Profil ergänzen' },
     exercise: {
       title: 'Bewegung eintragen',
-      hint: 'Auch Spazieren oder Schwimmen zählt. Mit zweimal pro Woche bist du im Plan.',
+      hint: 'Auch Spazieren oder Schwimmen zählt. Mit zwei Einheiten pro Woche bist du im Plan.',
     },
   },
   links: { heading: 'Mehr für deinen Nachweis', weight: 'Gewicht und BMI' },

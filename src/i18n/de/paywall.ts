@@ -12,7 +12,7 @@ export const paywall: typeof english = {
     },
     insights: {
       title: 'Sieben Analysen',
-      description: 'Frühwarnung, Körperkarte, Auslöser, Prognose, Verordnungen, Fotos, 30-Tage-Rückblick',
+      description: 'Frühwarnung, Körperkarte, Trigger-Radar, Prognose, Verordnungen, Fotos, 30-Tage-Rückblick',
     },
     documents: { title: 'Unbegrenzt Unterlagen', description: 'Die kostenlose Version fasst {{max}}' },
     noAds: { title: 'Keine Werbung', description: 'Nur du und dein Tagebuch' },
@@ -20,7 +20,7 @@ export const paywall: typeof english = {
   sample: {
     description: 'Ein Musterbericht mit Kennzahlen, sechs Monaten Kompression und zwei Grafiken',
     title: 'Nachweis konservativer Therapie',
-    subtitle: 'Muster · 181 Tage · eigene Angaben',
+    subtitle: 'Muster · 181 Tage · Selbstauskunft',
     documented: 'Tage dokumentiert',
     worn: 'Tage getragen',
     sessions: 'Lymphdrainagen',

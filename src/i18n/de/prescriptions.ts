@@ -40,7 +40,7 @@ export const prescriptions: typeof english = {
     validUntil: 'Gültig bis',
     validUntilHint: 'Steht nicht auf der Verordnung? Deine Praxis kann es dir sagen.',
     validUntilTooEarly: 'Wähle das Ausstellungsdatum oder ein späteres.',
-    document: 'Unterlage',
+    document: 'Dokument',
     linkSessions_one: '1 Einheit zuordnen',
     linkSessions_other: '{{count}} Einheiten zuordnen',
     linkSessionsHint: 'Lymphdrainagen in diesem Zeitraum, die noch keine Verordnung haben.',
@@ -49,7 +49,7 @@ export const prescriptions: typeof english = {
   deletion: {
     action: 'Verordnung löschen',
     title: 'Diese Verordnung löschen?',
-    message: 'Ihre Einheiten und ihre Unterlage bleiben in deinem Tagebuch.',
+    message: 'Die Einheiten und das Dokument bleiben in deinem Tagebuch.',
     done: 'Verordnung gelöscht',
   },
 };

@@ -13,9 +13,12 @@ export const report: typeof english = {
   contents: {
     onePage: 'Eine Seite mit Kennzahlen, Kompression Tag für Tag, Monatstabelle und Kurven für Schmerz und BMI.',
     detailed: 'Die Übersichtsseite, dann alle Tage, Einheiten, Gewichte, Umfänge und Verordnungen.',
-    logged: 'Tage erfasst',
-    worn: 'Tage getragen',
-    sessions: 'Einheiten',
+    logged_one: 'Tag erfasst',
+    logged_other: 'Tage erfasst',
+    worn_one: 'Tag getragen',
+    worn_other: 'Tage getragen',
+    sessions_one: 'Einheit',
+    sessions_other: 'Einheiten',
   },
   name: {
     label: 'Dein Name',
@@ -29,7 +32,7 @@ export const report: typeof english = {
   periods: { wholeDiary: 'Gesamt', lastSixMonths: 'Letzte 6 Monate', custom: 'Von – bis' },
   start: 'Von',
   end: 'Bis',
-  layout: 'Umfang',
+  layout: 'Länge',
   layouts: { onePage: 'Eine Seite', detailed: 'Ausführlich' },
   language: 'Sprache des Berichts',
   privacy: {
@@ -65,7 +68,7 @@ export const report: typeof english = {
   create: 'PDF erstellen und teilen',
   progress: { pdf: 'Dein Bericht wird erstellt', spreadsheet: 'Deine Daten werden exportiert' },
   failure: {
-    creation: 'Die Datei ließ sich nicht erstellen. Prüfe den freien Speicher und versuch es noch einmal.',
+    creation: 'Die Datei ließ sich nicht erstellen. Prüfe den freien Speicher und versuche es erneut.',
     delivery: 'Die Datei ließ sich nicht öffnen oder teilen. Versuch es bitte noch einmal.',
     noViewer: 'Keine App auf diesem Handy kann ein PDF anzeigen. Teilen kannst du den Bericht trotzdem.',
   },

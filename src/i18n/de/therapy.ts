@@ -12,8 +12,8 @@ export const therapy: typeof english = {
     title: 'Noch keine Einheiten',
     hint: {
       all: 'Lymphdrainage, manuelle Therapie, Bewegung und Ernährung gehören in deinen Nachweis.',
-      mld: 'Trage jeden Termin zur Lymphdrainage ein, auch vergangene.',
-      manual: 'Trage jeden Termin zur manuellen Therapie ein, auch vergangene.',
+      mld: 'Trag jeden Termin zur Lymphdrainage ein, auch vergangene.',
+      manual: 'Trag jeden Termin zur manuellen Therapie ein, auch vergangene.',
       exercise: 'Spazieren, Schwimmen oder Radfahren zählt, auch wenn es nur kurz ist.',
       nutrition: 'Ernährungsberatung und Kurse gehören hierher.',
     },

@@ -8,7 +8,7 @@ export const weight: typeof english = {
   deleted: 'Gewicht gelöscht',
   deleteTitle: 'Dieses Gewicht löschen?',
   replaceTitle: 'Gewicht dieses Tages ersetzen?',
-  empty: { title: 'Noch kein Gewicht', hint: 'Trage dein erstes Gewicht ein, um BMI und Verlauf zu sehen.' },
+  empty: { title: 'Noch kein Gewicht', hint: 'Trag dein erstes Gewicht ein, um BMI und Verlauf zu sehen.' },
   noHeight: { message: 'Für deinen BMI fehlt noch deine Größe.', action: 'Größe eintragen' },
   metric: { label: 'Diagramm', weight: 'Gewicht', bmi: 'BMI' },
   bmi: 'BMI\u00A0{{value}}',
@@ -47,6 +47,6 @@ export const weight: typeof english = {
       title: 'Noch keine Umfänge',
       hint: 'Umfänge zeigen Veränderungen, die die Waage nicht sieht. Sie stehen auch in deinem Klinikbericht.',
     },
-    emptySite: { title: '{{site}}: noch nicht gemessen', hint: 'Trage einen Umfang ein, um den Verlauf zu sehen.' },
+    emptySite: { title: '{{site}}: noch nicht gemessen', hint: 'Trag einen Umfang ein, um den Verlauf zu sehen.' },
   },
 };

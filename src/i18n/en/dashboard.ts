@@ -95,8 +95,8 @@ export const dashboard = {
     createReport: { title: 'Your record is complete', hint: 'Create the report for your clinic.' },
     compression: {
       title: 'Every compression day counts',
-      hint_one: '{{wornDayCount}} of {{count}} day so far. Add any missing days in the calendar.',
-      hint_other: '{{wornDayCount}} of {{count}} days so far. Add any missing days in the calendar.',
+      hint_one: 'Worn on {{wornDayCount}} of {{count}} day. Days without an entry count as not worn.',
+      hint_other: 'Worn on {{wornDayCount}} of {{count}} days. Days without an entry count as not worn.',
     },
     therapy: {
       title: 'Add a therapy session',

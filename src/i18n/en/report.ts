@@ -8,9 +8,12 @@ export const report = {
   contents: {
     onePage: 'One page with key figures, compression day by day, a table by month, and pain and BMI graphs.',
     detailed: 'The summary page, then every day, session, weight, measurement and prescription.',
-    logged: 'Days logged',
-    worn: 'Days worn',
-    sessions: 'Sessions',
+    logged_one: 'day logged',
+    logged_other: 'days logged',
+    worn_one: 'day worn',
+    worn_other: 'days worn',
+    sessions_one: 'session',
+    sessions_other: 'sessions',
   },
   name: {
     label: 'Your name',

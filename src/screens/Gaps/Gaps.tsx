@@ -27,10 +27,6 @@ export function Gaps() {
   const { analysis, finding } = useGaps();
   const { gaps, beforeDiary } = analysis;
   const newestFirst = useMemo(() => [...(beforeDiary ? [beforeDiary] : []), ...gaps].reverse(), [beforeDiary, gaps]);
-  const progressText = t('insights.gaps.progress', {
-    entryCount: Math.min(entryCount, REQUIRED_DOCUMENTED_DAYS),
-    goal: REQUIRED_DOCUMENTED_DAYS,
-  });
   const header = <StackHeader title={t('insights.analyses.Gaps.name')} />;
 
   if (entryCount === 0 && analysis.dayCount === 0) {
@@ -45,10 +41,14 @@ export function Gaps() {
   const summary = (
     <View style={styles.summary}>
       <FindingHeader {...finding} />
-      <Card>
-        <AppText variant="bodyStrong">{progressText}</AppText>
-        <ProgressBar fraction={entryCount / REQUIRED_DOCUMENTED_DAYS} />
-      </Card>
+      {entryCount < REQUIRED_DOCUMENTED_DAYS && (
+        <Card>
+          <AppText variant="bodyStrong">
+            {t('insights.gaps.progress', { entryCount, goal: REQUIRED_DOCUMENTED_DAYS })}
+          </AppText>
+          <ProgressBar fraction={entryCount / REQUIRED_DOCUMENTED_DAYS} />
+        </Card>
+      )}
       <Card>
         {analysis.dayCount === 0 && <AppText variant="secondary">{t('insights.gaps.notStarted')}</AppText>}
         <Completeness analysis={analysis} ringSize={84} />

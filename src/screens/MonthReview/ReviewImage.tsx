@@ -27,7 +27,7 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
   const theme = useTheme();
   const { t } = useTranslation();
   const { formatDate, formatDecimal } = useFormatter();
-  const { range, days, dayCount, wornDayCount, loggedDayCount, meanHours, meanPain, sessionTotals } = summary;
+  const { range, days, diaryDayCount, wornDayCount, loggedDayCount, meanHours, meanPain, sessionTotals } = summary;
   const figures = [
     { value: loggedDayCount, label: t('insights.review.loggedDays', { count: loggedDayCount }) },
     { value: meanHours === null ? NO_VALUE : formatDecimal(meanHours, 1), label: t('insights.review.meanHours') },
@@ -57,7 +57,7 @@ export function ReviewImage({ summary, ref }: { summary: MonthSummary; ref: Ref<
           {wornDayCount}
         </FixedText>
         <FixedText variant="caption" isCentered style={styles.ringLabel}>
-          {t('insights.review.wornDays', { dayCount })}
+          {t('insights.review.wornDays', { count: diaryDayCount })}
         </FixedText>
       </View>
       <View aria-hidden style={styles.legend}>

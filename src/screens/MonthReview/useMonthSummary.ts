@@ -12,7 +12,7 @@ export function useMonthSummary() {
   const hasEntries = summary.loggedDayCount > 0;
   const finding: Finding = hasEntries
     ? {
-        title: t('insights.review.finding', { wornDayCount: summary.wornDayCount, dayCount: summary.dayCount }),
+        title: t('insights.review.finding', { wornDayCount: summary.wornDayCount, count: summary.diaryDayCount }),
         detail: t('insights.review.detail'),
       }
     : { title: t('insights.review.needed'), detail: t('insights.review.neededDetail') };

@@ -42,9 +42,18 @@ export function ContentsCard({ summary, options, onPreview }: ContentsCardProps)
       </Card>
       <StatTiles
         stats={[
-          { value: formatCount(summary.loggedDayCount), label: t('report.contents.logged') },
-          { value: formatCount(summary.wornDayCount), label: t('report.contents.worn') },
-          { value: formatCount(summary.sessionCount), label: t('report.contents.sessions') },
+          {
+            value: formatCount(summary.loggedDayCount),
+            label: t('report.contents.logged', { count: summary.loggedDayCount }),
+          },
+          {
+            value: formatCount(summary.wornDayCount),
+            label: t('report.contents.worn', { count: summary.wornDayCount }),
+          },
+          {
+            value: formatCount(summary.sessionCount),
+            label: t('report.contents.sessions', { count: summary.sessionCount }),
+          },
         ]}
       />
     </>

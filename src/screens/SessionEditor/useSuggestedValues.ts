@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { createSessionDraft, type TherapySession } from '../../diary';
+import { createSessionDraft, listValidPrescriptions, type TherapySession } from '../../diary';
 import { toSessionValues } from '../../forms';
 import { useDiary } from '../../hooks';
 import type { SessionForm } from './editorSchema';
 
-/** Keeps the suggested duration and prescription in step with kind and date. A stored or entered value stays. */
+/**
+ * Updates the suggested duration and prescription when the kind or the date changes.
+ * A stored or entered value stays, except a prescription that is not valid on the new date.
+ */
 export function useSuggestedValues(
   { watch, getValues, setValue }: SessionForm,
   storedSession: TherapySession | undefined,
@@ -16,6 +19,14 @@ export function useSuggestedValues(
     if (name === 'durationMin' || name === 'prescriptionId') {
       isChosen.current[name] = true;
     } else if (name === 'kind' || name === 'date') {
+      const { date, prescriptionId } = getValues();
+      if (
+        name === 'date' &&
+        prescriptionId &&
+        !listValidPrescriptions(diary, date).some(({ id }) => id === prescriptionId)
+      ) {
+        isChosen.current.prescriptionId = false;
+      }
       const suggested = toSessionValues(createSessionDraft(diary, getValues()));
       for (const field of ['durationMin', 'prescriptionId'] as const) {
         if (!isChosen.current[field]) {

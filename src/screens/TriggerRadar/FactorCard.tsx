@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import type { IncompleteTrigger, TriggerComparison, TriggerFactor } from '../../diary';
 import { useFormatter, useIsLargeText } from '../../hooks';
 import { PairedMeans } from './PairedMeans';
-import { describeMissingDays } from './useTriggerRadar';
+import { describeMissingDays, subtractRoundedMeans } from './useTriggerRadar';
 
 const FACTOR_ICONS: Record<TriggerFactor, IconName> = {
   period: 'water-outline',
@@ -35,7 +35,7 @@ export function FactorCard({ result, isStrongestLink }: FactorCardProps) {
         {result.hasEnoughData && (
           <Pill
             tone={tone}
-            label={t('insights.triggers.difference', { difference: formatDifference(result.difference, 1) })}
+            label={t('insights.triggers.difference', { difference: formatDifference(subtractRoundedMeans(result), 1) })}
           />
         )}
       </View>

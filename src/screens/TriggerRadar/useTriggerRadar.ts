@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Finding } from '../../components';
-import { getTriggerRadar, type IncompleteTrigger } from '../../diary';
+import { getTriggerRadar, type IncompleteTrigger, type TriggerComparison } from '../../diary';
 import { useDiary, useFormatter, usePreferences } from '../../hooks';
 import type { Translate } from '../../i18n';
 
@@ -12,6 +12,11 @@ export function describeMissingDays(t: Translate, trigger: IncompleteTrigger): s
     withoutCount > 0 && t(`insights.triggers.${factor}.neededWithout`, { count: withoutCount }),
   ];
   return t('insights.triggers.needed', { days: parts.filter(Boolean).join(` ${t('insights.triggers.and')} `) });
+}
+
+/** The difference that the screen shows, so that it matches the two means beside it, which have one decimal. */
+export function subtractRoundedMeans({ withFactor, withoutFactor }: TriggerComparison): number {
+  return (Math.round(withFactor.meanPain * 10) - Math.round(withoutFactor.meanPain * 10)) / 10;
 }
 
 const countMissingDays = (trigger: IncompleteTrigger) =>
@@ -27,7 +32,7 @@ export function useTriggerRadar() {
 
   function describeResult(): Finding {
     if (strongestLink) {
-      const difference = formatDecimal(strongestLink.difference, 1);
+      const difference = formatDecimal(subtractRoundedMeans(strongestLink), 1);
       return {
         title: t(`insights.triggers.${strongestLink.factor}.finding`, { difference }),
         detail: t('insights.triggers.linkDetail'),
