@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -14,13 +14,17 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
 }
 
+/** True in a screen's first render. It draws only the header, so that its transition starts at once. */
+export const ScreenOpeningContext = createContext(false);
+
 /** The background and top safe area. For a screen whose content is a virtualized list. */
 export function Screen({ header, children }: ScreenProps) {
   const { top } = useSafeAreaInsets();
+  const isOpening = useContext(ScreenOpeningContext);
   return (
     <View style={[useStyles().screen, { paddingTop: top }]}>
       {header}
-      {children}
+      {!isOpening && children}
     </View>
   );
 }
