@@ -212,6 +212,8 @@ test.describe('in New York', () => {
 test('the day on which daylight saving begins is "yesterday" just after midnight', async ({ page, app }) => {
   await app.open({ diary: createDiary({ dayEntries: createDayEntries('2027-03-28', 2) }), now: '2027-03-29T00:30:00' });
   await getButton(page, 'Log today').click();
+  // The header exists before the form has slid into place.
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
 
   await getButton(page, /Open another day/).click();
   await app.pickDate('2027-03-28');
