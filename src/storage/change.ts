@@ -47,7 +47,7 @@ export function serializeChange(previous: Snapshot | null, change: Change, revis
   // Before the first commit, the snapshot's data consists of defaults that no part holds.
   const diffs = diffData(previous?.revision ? previous.data : null, data);
   assertValidDiffs(diffs);
-  const parts = splitIntoParts(diffs, previous?.parts ?? [], revision);
+  const { parts, newParts } = splitIntoParts(diffs, previous?.parts ?? [], revision);
   if (parts.length > MAX_PART_COUNT) {
     throw new InvalidDataError('manifest', `more than ${MAX_PART_COUNT} parts`);
   }
@@ -58,9 +58,8 @@ export function serializeChange(previous: Snapshot | null, change: Change, revis
     parts: parts.map(({ key, records }) => ({ key, recordCount: records.length })),
     keptFilePaths,
   };
-  const storedParts = new Set(previous?.parts);
   const entries = Object.fromEntries([
-    ...parts.filter((part) => !storedParts.has(part)).map((part) => [part.key, serializePart(part)] as const),
+    ...newParts.map((part) => [part.key, serializePart(part)] as const),
     [getManifestKey(revision), JSON.stringify(manifest)],
   ]);
   return { snapshot: { data, revision, parts, keptFilePaths }, entries };

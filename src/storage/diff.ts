@@ -14,6 +14,10 @@ export interface Diff<T> {
 
 export type Diffs = { [Name in CollectionName]: Diff<RecordOf<Name>> };
 
+export function hasChanges({ startIndex, endIndex, removed }: Diff<unknown>): boolean {
+  return startIndex < endIndex || removed.length > 0;
+}
+
 function subtractRecords<T>(records: readonly T[], otherRecords: readonly T[]): readonly T[] {
   if (records.length === 0 || otherRecords.length === 0) {
     return records;
@@ -23,8 +27,11 @@ function subtractRecords<T>(records: readonly T[], otherRecords: readonly T[]): 
 }
 
 function diffRecords<T>(previous: readonly T[], records: readonly T[]): Diff<T> {
+  if (previous === records) {
+    return { records, startIndex: records.length, endIndex: records.length, added: [], removed: [] };
+  }
   const sharedLength = Math.min(previous.length, records.length);
-  let startIndex = previous === records ? sharedLength : 0;
+  let startIndex = 0;
   while (startIndex < sharedLength && previous[startIndex] === records[startIndex]) {
     startIndex++;
   }

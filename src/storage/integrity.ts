@@ -1,7 +1,7 @@
 // The rules between records, which no record schema can check. Launch, commit, recovery and restore share them.
 import { MAX_BYTES, MAX_COUNTS } from '../constants/limits';
 import { findIndexById, type Diary, type LocalDate } from '../diary';
-import type { Diff, Diffs } from './diff';
+import { hasChanges, type Diff, type Diffs } from './diff';
 
 export type TableName = Exclude<keyof Diary, 'profile'>;
 export type TableRecord<Name extends TableName> = Diary[Name][number];
@@ -87,6 +87,9 @@ function subtractIds(records: readonly { id: string }[], otherRecords: readonly 
 
 function findTableProblem<Name extends TableName>(table: Name, diff: Diff<TableRecord<Name>>): Problem | null {
   const { records, added, removed } = diff;
+  if (!hasChanges(diff)) {
+    return null;
+  }
   if (records.length > (TABLE_RULES[table].maxCount ?? Infinity)) {
     return 'limit';
   }

@@ -1,7 +1,7 @@
 // Splits collections into parts, the units that are stored under one key each.
 import { selectInRange, toLocalMonth, type LocalDate } from '../diary';
 import { COLLECTION_NAMES, isMonthlyCollection, type CollectionName } from './collections';
-import type { Diff, Diffs } from './diff';
+import { hasChanges, type Diff, type Diffs } from './diff';
 import { getPartKey, type PartAddress } from './layout';
 
 /** Android cannot read back a value of 2 MB. 1,000 documents with the longest titles take 1.1 MB. */
@@ -35,32 +35,32 @@ function haveSameRecords(first: readonly unknown[], second: readonly unknown[]):
   return first.length === second.length && first.every((record, index) => record === second[index]);
 }
 
-function hasChanges({ startIndex, endIndex, removed }: Diff<unknown>): boolean {
-  return startIndex < endIndex || removed.length > 0;
-}
-
-function splitCollection(diffs: Diffs, collection: CollectionName, previousParts: readonly Part[], revision: number) {
-  const createPart: PartFactory = (segment, partRecords) => {
-    const previous = previousParts.find((part) => part.segment === segment);
-    return previous && haveSameRecords(previous.records, partRecords)
-      ? previous
-      : { collection, segment, records: partRecords, key: getPartKey({ collection, segment }, revision) };
-  };
-  return isMonthlyCollection(collection)
-    ? splitByMonth(diffs[collection], previousParts, createPart)
-    : splitByPage(diffs[collection].records, createPart);
-}
-
 /**
- * Reuses each previous part whose records are identical by reference. The other parts get keys of `revision`.
- * The parts are in no particular order.
+ * Reuses each previous part whose records are identical by reference. The others are `newParts`, with keys of
+ * `revision`. `parts` holds both kinds, in no particular order.
  */
-export function splitIntoParts(diffs: Diffs, previousParts: readonly Part[], revision: number): Part[] {
+export function splitIntoParts(diffs: Diffs, previousParts: readonly Part[], revision: number) {
+  const newParts: Part[] = [];
+
+  function splitCollection(collection: CollectionName): Part[] {
+    const storedParts = selectParts(previousParts, collection);
+    const createPart: PartFactory = (segment, records) => {
+      const storedPart = storedParts.find((part) => part.segment === segment);
+      if (storedPart && haveSameRecords(storedPart.records, records)) {
+        return storedPart;
+      }
+      const newPart = { collection, segment, records, key: getPartKey({ collection, segment }, revision) };
+      newParts.push(newPart);
+      return newPart;
+    };
+    return isMonthlyCollection(collection)
+      ? splitByMonth(diffs[collection], storedParts, createPart)
+      : splitByPage(diffs[collection].records, createPart);
+  }
+
   const changedNames = COLLECTION_NAMES.filter((name) => hasChanges(diffs[name]));
-  const changedParts = changedNames.map((name) =>
-    splitCollection(diffs, name, selectParts(previousParts, name), revision),
-  );
-  return previousParts.filter(({ collection }) => !changedNames.includes(collection)).concat(...changedParts);
+  const unchangedParts = previousParts.filter(({ collection }) => !changedNames.includes(collection));
+  return { parts: unchangedParts.concat(...changedNames.map(splitCollection)), newParts };
 }
 
 function selectParts<T extends PartAddress>(parts: readonly T[], name: CollectionName): T[] {
