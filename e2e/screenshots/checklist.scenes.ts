@@ -11,5 +11,13 @@ const newDiary = createDiary({ profile: { birthDate: null }, weightEntries: [cre
 export const scenes: Scene[] = [
   { name: 'new', state: { diary: newDiary }, steps: openChecklist },
   { name: 'partial', state: { sample: 'fourMonths' }, steps: openChecklist },
+  {
+    name: 'clinic-criteria',
+    state: { sample: 'fourMonths' },
+    async steps(context) {
+      await openChecklist(context);
+      await context.page.getByText(context.t('checklist.clinics.title')).evaluate((title) => title.scrollIntoView());
+    },
+  },
   { name: 'complete', state: { sample: 'sevenMonths', premium: true }, steps: openChecklist },
 ];

@@ -27,6 +27,11 @@ export const scenes: Scene[] = [
   { name: 'logged', state: { diary: loggedDiary, preferences: { remindersOffered: true } } },
   { name: 'warnings', state: { sample: 'fourMonths', premium: true } },
   { name: 'complete', state: { sample: 'sevenMonths' } },
+  {
+    name: 'ad',
+    state: { sample: 'fourMonths' },
+    steps: ({ page }) => page.getByTestId('ad-slot').evaluate((slot) => slot.scrollIntoView({ block: 'center' })),
+  },
   createLightScene('compression'),
   createLightScene('bmi'),
   createLightScene('exercise'),

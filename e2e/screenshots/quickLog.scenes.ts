@@ -100,4 +100,14 @@ export const scenes: Scene[] = [
       await context.page.getByRole('status').waitFor();
     },
   },
+  {
+    name: 'reminder-offer',
+    state: { diary: createDiary() },
+    async steps(context) {
+      await openQuickLog(context);
+      await setPain(context, 3);
+      await pressSave(context);
+      await context.page.getByText(context.t('reminders.offer.title')).waitFor();
+    },
+  },
 ];

@@ -12,7 +12,7 @@ export interface ToneColors {
   fill: string;
   /** A translucent background for pills, icon circles and selected options. */
   tint: string;
-  /** A fainter translucent background for a whole card. */
+  /** The background of a whole card. */
   cardTint: string;
 }
 
@@ -45,8 +45,9 @@ function createDarkTone(foreground: string, fill = foreground): ToneColors {
   return { foreground, fill, tint: `${fill}21`, cardTint: `${fill}14` };
 }
 
-function createLightTone(foreground: string, fill: string): ToneColors {
-  return { foreground, fill, tint: `${fill}1C`, cardTint: `${fill}0F` };
+/** `cardTint` is opaque, because a translucent tint turns dull on the grey background. */
+function createLightTone(foreground: string, fill: string, cardTint: string): ToneColors {
+  return { foreground, fill, tint: `${fill}1C`, cardTint };
 }
 
 export const DARK_THEME: Theme = {
@@ -102,14 +103,14 @@ export const LIGHT_THEME: Theme = {
     tabIndicator: '#15171A14',
   },
   tones: {
-    green: createLightTone('#137537', '#1FB355'),
-    amber: createLightTone('#8A6100', '#F0AE00'),
-    red: createLightTone('#BF2424', '#F46A6A'),
-    grey: createLightTone('#5C6068', '#8B9099'),
-    accent: createLightTone('#0A62D0', '#4A9BF7'),
-    teal: createLightTone('#0B6E64', '#14B8A6'),
-    purple: createLightTone('#6941C6', '#9B7BF2'),
-    orange: createLightTone('#A84607', '#F5853A'),
+    green: createLightTone('#137537', '#1FB355', '#ECF9F0'),
+    amber: createLightTone('#8A6100', '#F0AE00', '#FFF8E4'),
+    red: createLightTone('#BF2424', '#F46A6A', '#FEF1F1'),
+    grey: createLightTone('#5C6068', '#8B9099', '#FAFAFB'),
+    accent: createLightTone('#0A62D0', '#4A9BF7', '#EDF5FF'),
+    teal: createLightTone('#0B6E64', '#14B8A6', '#EAF9F7'),
+    purple: createLightTone('#6941C6', '#9B7BF2', '#F5F2FE'),
+    orange: createLightTone('#A84607', '#F5853A', '#FFF4EC'),
   },
 };
 

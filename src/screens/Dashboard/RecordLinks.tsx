@@ -18,7 +18,7 @@ export function RecordLinks() {
           onPress={() => navigation.navigate('Weight')}
         />
         <ListRow
-          icon="ruler"
+          icon="tape-measure"
           tone="teal"
           title={t('weight.measurements.title')}
           onPress={() => navigation.navigate('Measurements')}

@@ -29,7 +29,7 @@ export function Weight() {
 
   const measurementsButton = (
     <IconButton
-      icon="ruler"
+      icon="tape-measure"
       accessibilityLabel={t('weight.measurements.title')}
       onPress={() => navigation.navigate('Measurements')}
     />
