@@ -1,12 +1,8 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import type { FilePicker, PickResult } from '../media';
-import { fileSystem } from './fileSystem';
 import { toFilePath, toFileUri } from './fileUri';
-import { discardMatchingEntries, IMPORT_FILE_NAME, moveToTemporaryDirectory } from './libraryOutput';
-
-/** `keepLocalCopy` writes to a new cache directory named with a UUID, and keeps a partial copy after a failure. */
-const COPY_DIRECTORY_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+import { discardLeftovers, IMPORT_FILE_NAME, moveToTemporaryDirectory } from './libraryOutput';
 
 /** Android's providers disagree on the MIME type of a ZIP file, and a file with an unlisted type cannot be selected. */
 const BACKUP_TYPES =
@@ -27,7 +23,7 @@ async function copyToCache(uri: string): Promise<string> {
     }
     return await moveToTemporaryDirectory(toFilePath(copy.localUri), IMPORT_FILE_NAME);
   } finally {
-    await discardMatchingEntries(fileSystem.cacheDirectory, COPY_DIRECTORY_PATTERN);
+    await discardLeftovers('documentPicker');
   }
 }
 

@@ -2,12 +2,8 @@ import { Platform } from 'react-native';
 import { type ImagePickerResponse, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { ImagePicker, ImagePickResult } from '../media';
-import { fileSystem } from './fileSystem';
 import { toFilePath } from './fileUri';
-import { discardMatchingEntries, IMPORT_FILE_NAME, moveToTemporaryDirectory } from './libraryOutput';
-
-/** On Android the library leaves a second copy of the original, location metadata included, in the cache. */
-const LIBRARY_COPY_PATTERN = /^rn_image_picker_lib_temp_/;
+import { discardLeftovers, IMPORT_FILE_NAME, moveToTemporaryDirectory } from './libraryOutput';
 
 /**
  * No size or quality is set. `ImageEncoder` scales every import, and the picker's own scaling would compress twice
@@ -42,7 +38,7 @@ async function receiveImage(response: Promise<ImagePickerResponse>): Promise<Ima
   try {
     return await toPickResult(await response);
   } finally {
-    await discardMatchingEntries(fileSystem.cacheDirectory, LIBRARY_COPY_PATTERN);
+    await discardLeftovers('imagePicker');
   }
 }
 

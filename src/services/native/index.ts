@@ -11,6 +11,7 @@ import { haptics } from './haptics';
 import { imageEncoder } from './imageEncoder';
 import { imagePicker } from './imagePicker';
 import { keyValueStorage } from './keyValueStorage';
+import { discardAllLeftovers } from './libraryOutput';
 import { NativeBlurSurface } from './NativeBlurSurface';
 import { createPdfPrinter } from './pdfPrinter';
 import { createReminders } from './reminders';
@@ -24,6 +25,7 @@ import { viewCapture } from './viewCapture';
  * calls when it runs the bundle without rendering the app.
  */
 export function createNativeServices(): Services {
+  discardAllLeftovers();
   return {
     clock: { getNow: () => new Date() },
     deviceSettings,

@@ -1,8 +1,7 @@
-import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfPrinter } from '../media';
-import { discardMatchingEntries, moveToTemporaryDirectory } from './libraryOutput';
+import { discardLeftovers, moveToTemporaryDirectory, PRINT_OUTPUT_NAME } from './libraryOutput';
 
 /** A4 in points. `padding` and `bgColor` apply on iOS only; Android takes its margins from `@page`. */
 const PAGE_OPTIONS = { width: 595, height: 842, padding: 36, bgColor: '#FFFFFF' };
@@ -12,9 +11,6 @@ const PAGE_OPTIONS = { width: 595, height: 842, padding: 36, bgColor: '#FFFFFF' 
  * second time, and lays out 1.25 CSS pixels per point instead of 4/3 unless wider content makes it scale down.
  */
 const IOS_PAGE_STYLE = '<style>@page { margin: 0 } html { width: 697px; -webkit-text-size-adjust: none }</style>';
-
-const OUTPUT_NAME = 'printed';
-const OUTPUT_PATTERN = /^printed.*\.pdf$/;
 
 /** iOS never settles when its web view fails. Longer than Android's own timeout, which also resets the converter. */
 const TIMEOUT_MS = 130_000;
@@ -30,11 +26,11 @@ async function printDocument(html: string): Promise<string> {
   const platformHtml = Platform.OS === 'ios' ? html.replace('</head>', `${IOS_PAGE_STYLE}</head>`) : html;
   try {
     const { filePath } = await rejectAfterTimeout(
-      generatePDF({ ...PAGE_OPTIONS, html: platformHtml, fileName: OUTPUT_NAME }),
+      generatePDF({ ...PAGE_OPTIONS, html: platformHtml, fileName: PRINT_OUTPUT_NAME }),
     );
-    return await moveToTemporaryDirectory(filePath, `${OUTPUT_NAME}.pdf`);
+    return await moveToTemporaryDirectory(filePath, `${PRINT_OUTPUT_NAME}.pdf`);
   } catch (error) {
-    await discardMatchingEntries(TemporaryDirectoryPath, OUTPUT_PATTERN);
+    await discardLeftovers('pdfPrinter');
     throw error;
   }
 }
