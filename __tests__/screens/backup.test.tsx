@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../support/interactions';
-import { createDayEntries, createDiary } from '../support/records';
+import { createDayEntries, createDiary, createDocument } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const createDiaryThrough = (endDate, dayCount) => createDiary({ dayEntries: createDayEntries(endDate, dayCount) });
@@ -59,6 +59,11 @@ describe('creating a backup', () => {
     expect(screen.getByRole('heading', { name: 'No backup yet' })).toBeOnTheScreen();
   });
 
+  test('warns that a file which is not on the phone will be left out', async () => {
+    await pressCreateBackup({ diary: createDiary({ documents: [createDocument('2027-01-21')] }) });
+    expect(screen.getByText('1 file is not on this phone')).toBeOnTheScreen();
+  });
+
   test('reports a failed save', async () => {
     await pressCreateBackup({ diary: createDiary(), outcomes: { saveFile: 'fail' } });
     expect(screen.getByText(/^The file could not be saved/)).toBeOnTheScreen();
@@ -97,6 +102,28 @@ describe('restoring', () => {
     const { fileSystem } = app.services;
     expect(await readDayCount(app)).toBe(38);
     expect(await fileSystem.listDirectory(`${fileSystem.cacheDirectory}/temporary`)).toEqual([]);
+  });
+
+  test('cannot be left while the diary is being replaced', async () => {
+    const app = await reviewOlderBackup();
+    app.services.keyValueStorage.setMany = () => new Promise(() => undefined);
+    await pressControl('Replace my diary');
+    await pressControl('Back');
+    await app.advanceTime(2000);
+    expect(screen.getByText('Backup from 15 February 2027')).toBeOnTheScreen();
+  });
+
+  test('on a new phone asks for permission and schedules the restored reminder', async () => {
+    const reminders = [
+      { kind: 'morning', time: '07:30', enabled: false, scheduledId: null },
+      { kind: 'evening', time: '21:00', enabled: true, scheduledId: null },
+    ];
+    const oldPhone = await pressCreateBackup({ diary: createDiary(), reminders });
+    screen.unmount();
+    const newPhone = await renderApp();
+    await chooseBackup(newPhone, oldPhone.controls.calls.savedFiles[0]);
+    await pressControl('Restore this backup');
+    expect(newPhone.controls.getScheduledReminders()).toMatchObject([{ kind: 'evening', time: '21:00' }]);
   });
 
   test('a foreign file names the cause', async () => {

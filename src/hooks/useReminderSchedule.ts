@@ -8,15 +8,9 @@ import { useOnForeground } from './useOnForeground';
 import { useServices } from './useServices';
 import { useStore, useStoreState } from './useStore';
 
-/** A reminder that came from a backup is enabled before this phone has asked for permission. */
-async function obtainPermission(service: Reminders): Promise<boolean> {
-  const state = await service.getPermissionState();
-  return (state === 'undetermined' ? await service.requestPermission() : state) === 'granted';
-}
-
 /** Resolves with the id of the scheduled notification, or with null after cancelling it. */
 async function applyReminder(service: Reminders, { kind, time, enabled }: Reminder, t: Translate) {
-  if (!enabled || !(await obtainPermission(service))) {
+  if (!enabled || (await service.getPermissionState()) !== 'granted') {
     await service.cancel(getReminderId(kind));
     return null;
   }

@@ -24,3 +24,9 @@ export async function listStoredFilePaths(fileSystem: FileSystem): Promise<strin
   const entries = await fileSystem.listDirectory(resolveFilePath(fileSystem, FILES_DIRECTORY));
   return entries.map(({ name }) => `${FILES_DIRECTORY}/${name}`);
 }
+
+/** Counts the records whose file is not on this phone, as after Android's cloud backup, which omits files. */
+export async function countMissingFiles(fileSystem: FileSystem, diary: Diary): Promise<number> {
+  const storedPaths = new Set(await listStoredFilePaths(fileSystem));
+  return [...getRecordedFilePaths(diary)].filter((path) => !storedPaths.has(path)).length;
+}

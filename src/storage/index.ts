@@ -3,6 +3,6 @@ export type { CollectionName } from './collections';
 export { DiaryStore, type StoreState } from './DiaryStore';
 export type { LoadFailure } from './errors';
 export * from './fileImport';
-export { resolveFilePath } from './files';
+export { countMissingFiles, resolveFilePath } from './files';
 export * from './salvage';
 export * from './storedData';

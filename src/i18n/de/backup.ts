@@ -7,6 +7,9 @@ export const backup: typeof english = {
   explanation:
     'Eine Datei mit deinem ganzen Tagebuch, allen Unterlagen und Fotos. Bewahre eine Kopie außerhalb dieses Handys auf.',
   notEncrypted: 'Wer die Datei hat, kann sie lesen. Wähle deshalb einen privaten Ort.',
+  missingFiles_one: '{{count}} Datei ist nicht auf diesem Handy',
+  missingFiles_other: '{{count}} Dateien sind nicht auf diesem Handy',
+  missingFilesHint: 'Was fehlt, kann eine neue Sicherung nicht enthalten. Behalte deine frühere Sicherung.',
   included: 'In der Sicherung',
   create: 'Sicherung erstellen',
   saved: 'Deine Sicherung ist gespeichert.',

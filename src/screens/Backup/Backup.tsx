@@ -10,6 +10,7 @@ import {
   StackHeader,
 } from '../../components';
 import { useArchiveExport, useDiary, useLastBackupText, usePreferences, useServices, useStore } from '../../hooks';
+import { MissingFilesNotice } from './MissingFilesNotice';
 
 export function Backup() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function Backup() {
         </>
       }
     >
+      <MissingFilesNotice />
       <EmptyState
         icon={lastBackupAt ? 'shield-check-outline' : 'shield-outline'}
         tone={lastBackupAt ? 'green' : 'accent'}

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StagedBackup } from '../../backup';
@@ -13,6 +13,9 @@ export function Restore() {
   const toast = useToast();
   const { state, pickBackup, applyStagedBackup } = useRestore();
   const [isRestored, setIsRestored] = useState(false);
+
+  // A form opened during the swap would hold the old diary's values, and overwrite the restored ones.
+  usePreventRemove(state.status === 'applying' && !isRestored, () => undefined);
 
   // From setup or recovery this effect never runs, because `RootNavigator` has replaced the screen by then.
   useEffect(() => {

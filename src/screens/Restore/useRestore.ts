@@ -42,10 +42,18 @@ export function useRestore() {
     lastTask.current = stagePickedBackup();
   }
 
+  async function swapDiary(backup: StagedBackup): Promise<void> {
+    // A new phone has not asked yet, and the restored reminders would never appear. A refusal shows in Settings.
+    if (backup.data.reminders.some(({ enabled }) => enabled)) {
+      await services.reminders.requestPermission().catch(() => undefined);
+    }
+    await applyBackup(store, services, backup);
+  }
+
   /** Resolves with true once the diary has been replaced. */
   async function applyStagedBackup(backup: StagedBackup): Promise<boolean> {
     setState({ status: 'applying', backup });
-    const swap = applyBackup(store, services, backup).then(
+    const swap = swapDiary(backup).then(
       () => true,
       async (error) => {
         await discardBackup(services.fileSystem, backup);
