@@ -45,6 +45,10 @@ test('does not count surrounding spaces toward the length limit', () => {
   expect(createTextField(t, 3).parse(' abc \n')).toBe('abc');
 });
 
+test('counts an emoji as one excess character', () => {
+  expect(getMessage(createTextField(t, 3), 'ab🙂🙂')).toBe('Up to 3 characters fit here. Remove 1.');
+});
+
 test('accepts the stored date of a record that lies after today', () => {
   expect(createPastDateField(t, '2027-03-17', '2027-03-18').parse('2027-03-18')).toBe('2027-03-18');
 });

@@ -37,7 +37,7 @@ export function createTextField(t: Translate, maxLength: number) {
     .trim()
     .max(maxLength, {
       error: ({ input }) =>
-        t('common.validation.tooLong', { max: maxLength, excess: String(input).length - maxLength }),
+        t('common.validation.tooLong', { max: maxLength, excess: [...String(input)].length - maxLength }),
     });
 }
 
