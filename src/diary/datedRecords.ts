@@ -42,7 +42,7 @@ export function findById<T extends { id: string }>(records: readonly T[], id: st
   return records.find((record) => record.id === id);
 }
 
-/** Returns -1 when no record from `startIndex` on has `id`. On Hermes a loop takes half as long as `findIndex`. */
+/** Returns -1 when no record from `startIndex` on has `id`. On Hermes a loop is faster than `findIndex`. */
 export function findIndexById(records: readonly { id: string }[], id: string, startIndex = 0): number {
   for (let index = startIndex, { length } = records; index < length; index++) {
     if ((records[index] as { id: string }).id === id) {

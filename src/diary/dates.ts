@@ -32,7 +32,7 @@ export function parseLocalDate(date: LocalDate): Date {
 
 /**
  * Returns the number of days from 1970-01-01 to `date`.
- * Use this once per record; the date-fns helpers below are about 30 times slower on Hermes and serve window boundaries.
+ * Use this once per record; the date-fns helpers below are far slower on Hermes and serve window boundaries.
  */
 export function toDayIndex(date: LocalDate): number {
   const milliseconds = Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)));

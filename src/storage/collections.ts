@@ -15,7 +15,7 @@ import {
 } from '../diary';
 import { INITIAL_DATA, type StoredData } from './storedData';
 
-/** Compiling a schema takes milliseconds and makes it three times faster, which pays off for the two long tables. */
+/** Compiling a schema takes milliseconds and makes it faster, which pays off for the two long tables. */
 export const RECORD_SCHEMAS = {
   profile: profileSchema,
   dayEntries: z.compile(dayEntrySchema),
