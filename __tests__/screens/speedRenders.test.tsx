@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BlendSlider } from '../../src/screens/PhotoComparison/BlendSlider';
 import { DayLogForm } from '../../src/screens/QuickLog/DayLogForm';
 import { NoteCard } from '../../src/screens/QuickLog/NoteCard';
-import { enterText, pressControl, setPain } from '../support/interactions';
+import { enterText, pressControl, selectTab, setPain } from '../support/interactions';
 import { createDayEntries, createDiary, createProgressPhoto } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { listRendersOutside } from '../support/renders';
@@ -30,7 +30,7 @@ test('moving the pain slider renders nothing outside the form', async () => {
 test('moving the blend slider renders nothing outside its card', async () => {
   const progressPhotos = [createProgressPhoto('2027-01-10'), createProgressPhoto('2027-03-14')];
   const app = await renderApp({ diary: createDiary({ progressPhotos }), premium: true });
-  await pressControl('Insights', 'tab');
+  await selectTab('Insights');
   await pressControl(/Photo comparison/);
   await pressControl('Compare');
   await app.advanceTime(1000);
