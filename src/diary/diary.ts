@@ -11,7 +11,7 @@ import type {
 } from './records';
 import type { Timestamp } from './timestamps';
 
-export const DEFAULT_BMI_THRESHOLD = 35;
+const DEFAULT_BMI_THRESHOLD = 35;
 
 /**
  * Every table is in ascending date order: documents by `documentDate`, prescriptions by `issuedDate`.

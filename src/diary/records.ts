@@ -29,7 +29,7 @@ export const FILES_DIRECTORY = 'files';
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const filePathSchema = z.string().regex(new RegExp(`^${FILES_DIRECTORY}/[\\w-]{1,64}\\.(pdf|jpg|png)$`));
 const fileSizeSchema = z.int().min(0).max(MAX_BYTES.file);
-export const localDateSchema = z.iso.date();
+const localDateSchema = z.iso.date();
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 const createDecimalSchema = ({ min, max }: NumberRange) => z.number().min(min).max(max);

@@ -3,7 +3,7 @@ import { FILES_DIRECTORY, type Diary, type DiaryDocument, type ProgressPhoto } f
 import type { FileSystem } from '../services';
 import { createId } from '../utils/createId';
 
-export function listFileRecords(diary: Diary | null): (DiaryDocument | ProgressPhoto)[] {
+function listFileRecords(diary: Diary | null): (DiaryDocument | ProgressPhoto)[] {
   return diary ? [...diary.documents, ...diary.progressPhotos] : [];
 }
 

@@ -34,7 +34,7 @@ export interface Snapshot {
   keptFilePaths: readonly string[];
 }
 
-export const INITIAL_SNAPSHOT: Snapshot = { data: INITIAL_DATA, revision: null, parts: [], keptFilePaths: [] };
+const INITIAL_SNAPSHOT: Snapshot = { data: INITIAL_DATA, revision: null, parts: [], keptFilePaths: [] };
 
 const PART_SCHEMAS = Object.fromEntries(
   COLLECTION_NAMES.map((name) => [name, z.array<z.ZodType>(RECORD_SCHEMAS[name])]),

@@ -5,8 +5,8 @@ import { BODY_ZONES, type BodyZone, type DayEntry } from '../records';
 import { getReferenceDate } from '../referenceDate';
 import { calculateMean, subtractMeans } from './means';
 
-export const BODY_MAP_WINDOW_DAYS = 30;
-export const BODY_MAP_TREND_POINTS = 10;
+const BODY_MAP_WINDOW_DAYS = 30;
+const BODY_MAP_TREND_POINTS = 10;
 export const BODY_MAP_TREND_MIN_ENTRIES = 7;
 
 export type ZoneTrend = 'up' | 'down' | 'steady';

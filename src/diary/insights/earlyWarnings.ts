@@ -5,10 +5,10 @@ import { SWELLING_LEVELS, type DayEntry } from '../records';
 import { getReferenceDate } from '../referenceDate';
 import { calculateMean, subtractMeans, sumEntries } from './means';
 
-export const WARNING_RECENT_DAYS = 7;
+const WARNING_RECENT_DAYS = 7;
 export const WARNING_BASELINE_DAYS = 21;
-export const WARNING_MIN_ENTRIES = 14;
-export const WARNING_MIN_RECENT_ENTRIES = 4;
+const WARNING_MIN_ENTRIES = 14;
+const WARNING_MIN_RECENT_ENTRIES = 4;
 export const WARNING_SCORE_RISE = 1.5;
 export const WARNING_WORN_PERCENT_DROP = 25;
 

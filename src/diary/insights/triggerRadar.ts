@@ -4,7 +4,7 @@ import type { Preferences } from '../settings';
 import { calculateMean, subtractMeans, type Sample } from './means';
 
 export const TRIGGER_MIN_GROUP_DAYS = 5;
-export const SHORT_WEAR_HOURS = 8;
+const SHORT_WEAR_HOURS = 8;
 
 /** Pain is shown with one decimal, so a smaller difference is no finding. */
 const MIN_LINK_DIFFERENCE = 0.1;

@@ -2,10 +2,10 @@ import { toDayIndex, type LocalDate } from '../dates';
 import type { Diary } from '../diary';
 import type { Prescription, TherapySession } from '../records';
 
-export const FOLLOW_UP_REMAINING_UNITS = 2;
-export const EXPIRY_WARNING_DAYS = 7;
+const FOLLOW_UP_REMAINING_UNITS = 2;
+const EXPIRY_WARNING_DAYS = 7;
 /** A due follow-up leaves the dashboard this many days after `validUntil`. */
-export const FOLLOW_UP_DASHBOARD_DAYS = 30;
+const FOLLOW_UP_DASHBOARD_DAYS = 30;
 
 export interface PrescriptionStatus {
   prescription: Prescription;

@@ -6,8 +6,8 @@ import { countCompressionWindow } from './compression';
 import { countTreatmentWeeks } from './therapyWeeks';
 
 export const REQUIRED_DOCUMENTED_DAYS = 180;
-export const REQUIRED_WORN_DAYS = 24;
-export const REQUIRED_THERAPY_WEEKS = 26;
+const REQUIRED_WORN_DAYS = 24;
+const REQUIRED_THERAPY_WEEKS = 26;
 export const REQUIRED_WEIGHT_SPAN_DAYS = 90;
 
 export const CHECKLIST_ITEMS = ['documentedDays', 'compression', 'therapy', 'profile', 'weight'] as const;

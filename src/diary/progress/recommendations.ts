@@ -13,7 +13,7 @@ import {
   type SessionLight,
 } from './trafficLights';
 
-export const BACKUP_INTERVAL_DAYS = 30;
+const BACKUP_INTERVAL_DAYS = 30;
 const MAX_RECOMMENDATIONS = 3;
 
 /** In order of urgency. A result has each kind at most once. */

@@ -18,7 +18,7 @@ export interface LightThresholds {
 export const COMPRESSION_PERCENT_THRESHOLDS: LightThresholds = { green: 80, amber: 50 };
 export const THERAPY_PER_WEEK_THRESHOLDS: LightThresholds = { green: 1, amber: 0.5 };
 export const EXERCISE_PER_WEEK_THRESHOLDS: LightThresholds = { green: 2, amber: 1 };
-export const SESSION_WINDOW_WEEKS = 4;
+const SESSION_WINDOW_WEEKS = 4;
 
 export interface CompressionLight {
   status: LightStatus;
