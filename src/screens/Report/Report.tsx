@@ -1,13 +1,17 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissingEntries, ScrollScreen, StackHeader } from '../../components';
+import { MissingEntries, ScreenOpeningContext, ScrollScreen, StackHeader } from '../../components';
 import { useDiary } from '../../hooks';
 import { ReportForm } from './ReportForm';
 
 export function Report() {
   const { t } = useTranslation();
   const { dayEntries, therapySessions, weightEntries, measurements } = useDiary();
+  const hasRecords = [dayEntries, therapySessions, weightEntries, measurements].some((records) => records.length > 0);
+  // The form summarizes the whole diary, which must not delay the header.
+  const isOpening = useContext(ScreenOpeningContext);
 
-  if ([dayEntries, therapySessions, weightEntries, measurements].some((records) => records.length > 0)) {
+  if (hasRecords && !isOpening) {
     return <ReportForm />;
   }
   return (
