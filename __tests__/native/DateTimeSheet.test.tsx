@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { OverlayHost } from '../../src/components';
 import { DARK_THEME } from '../../src/constants/theme';
 import { ThemeContext } from '../../src/hooks';
 import { createI18n } from '../../src/i18n';
@@ -27,9 +27,9 @@ function renderSheet(props = {}) {
       <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
         <I18nextProvider i18n={createI18n('de')}>
           <ThemeContext value={DARK_THEME}>
-            <Portal.Host>
+            <OverlayHost>
               <DateTimeSheet mode="date" title="Datum" value={JUNE_17} {...callbacks} {...props} />
-            </Portal.Host>
+            </OverlayHost>
           </ThemeContext>
         </I18nextProvider>
       </SafeAreaInsetsContext>
