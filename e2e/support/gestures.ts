@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { waitUntilSettled } from './scenes';
 
 interface Box {
   x: number;
@@ -13,8 +14,8 @@ const SLIDER_THUMB_SIZE = 28;
 export async function tapPain(page: Page, pain: number, sliderName = 'Pain'): Promise<void> {
   const slider = page.getByRole('slider', { name: sliderName });
   await expect(slider).toBeInViewport({ ratio: 1 });
-  // A trial click waits for the opening transition to end, and sends no event.
-  await slider.click({ trial: true });
+  // Not a trial click, whose retries during the opening transition scroll the form.
+  await waitUntilSettled(page);
   const box = await slider.boundingBox();
   if (!box) {
     throw new Error(`The slider "${sliderName}" has no bounding box`);
