@@ -11,8 +11,8 @@ export function TabBarScrim({ height }: { height: number }) {
         <Defs>
           <LinearGradient id="tabBarScrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={background} stopOpacity={0} />
-            <Stop offset={0.3} stopColor={background} stopOpacity={0.8} />
-            <Stop offset={0.7} stopColor={background} stopOpacity={1} />
+            <Stop offset={0.16} stopColor={background} stopOpacity={0.96} />
+            <Stop offset={0.5} stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#tabBarScrim)" />

@@ -7,7 +7,7 @@ import { createThemedStyles, ToastContext, type Toast } from '../../hooks';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 
-const HEADER_HEIGHT = 56;
+const HEADER_HEIGHT = 62;
 
 const KINDS = {
   success: { icon: 'check-circle', color: 'green', durationMs: 3000 },

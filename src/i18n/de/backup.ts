@@ -22,7 +22,7 @@ export const backup: typeof english = {
   collections: {
     profile: 'Profil',
     dayEntries: 'Tage',
-    therapySessions: 'Therapieeinheiten',
+    therapySessions: 'Einheiten',
     weightEntries: 'Gewichte',
     measurements: 'Umfänge',
     documents: 'Unterlagen',

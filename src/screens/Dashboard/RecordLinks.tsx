@@ -18,7 +18,7 @@ export function RecordLinks() {
           onPress={() => navigation.navigate('Weight')}
         />
         <ListRow
-          icon="tape-measure"
+          icon="ruler-square"
           tone="teal"
           title={t('weight.measurements.title')}
           onPress={() => navigation.navigate('Measurements')}

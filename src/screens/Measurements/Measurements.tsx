@@ -67,7 +67,7 @@ export function Measurements() {
         }
         emptyState={
           <EmptyState
-            icon="tape-measure"
+            icon="ruler-square"
             tone="teal"
             title={t(`${emptyStateKey}.title`, { site: siteName })}
             hint={t(`${emptyStateKey}.hint`)}

@@ -29,7 +29,7 @@ export function Weight() {
 
   const measurementsButton = (
     <IconButton
-      icon="tape-measure"
+      icon="ruler-square"
       accessibilityLabel={t('weight.measurements.title')}
       onPress={() => navigation.navigate('Measurements')}
     />
