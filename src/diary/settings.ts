@@ -52,3 +52,15 @@ export const DEFAULT_REMINDERS: readonly Reminder[] = [
 ];
 
 export const FREE_ENTITLEMENT: Entitlement = { premium: false, purchaseToken: null, verifiedAt: null };
+
+export function parseLocalTime(time: LocalTime): { hours: number; minutes: number } {
+  return { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3)) };
+}
+
+export function changeReminder(
+  reminders: readonly Reminder[],
+  kind: ReminderKind,
+  changes: Partial<Reminder>,
+): Reminder[] {
+  return reminders.map((reminder) => (reminder.kind === kind ? { ...reminder, ...changes } : reminder));
+}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Reminder } from '../diary';
+import { changeReminder, type Reminder } from '../diary';
 import type { Translate } from '../i18n';
 import { getReminderId, type Reminders } from '../services';
 import type { DiaryStore } from '../storage';
@@ -31,7 +31,7 @@ async function applyStoredReminders(store: DiaryStore, service: Reminders, t: Tr
     if (scheduledId !== reminder.scheduledId) {
       await store.commit((data) => ({
         ...data,
-        reminders: data.reminders.map((other) => (other.kind === reminder.kind ? { ...other, scheduledId } : other)),
+        reminders: changeReminder(data.reminders, reminder.kind, { scheduledId }),
       }));
     }
   }

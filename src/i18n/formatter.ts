@@ -4,6 +4,7 @@ import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import {
   parseLocalDate,
+  parseLocalTime,
   type BmiAssessment,
   type DateRange,
   type Language,
@@ -130,8 +131,8 @@ export function createFormatter(language: Language, regionalFormat: RegionalForm
       if (regionalFormat.uses24HourClock) {
         return time;
       }
-      const hour = Number(time.slice(0, 2));
-      return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+      const { hours } = parseLocalTime(time);
+      return `${hours % 12 || 12}${time.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
     },
     formatDecimal: (value, fractionDigits) => formatSigned(value, fractionDigits, ''),
     formatDifference: (value, fractionDigits) => formatSigned(value, fractionDigits, '+'),

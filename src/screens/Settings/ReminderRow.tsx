@@ -6,15 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ToggleRow } from '../../components';
 import { REMINDER_ICONS } from '../../constants/icons';
 import { SPACING } from '../../constants/theme';
-import type { LocalTime, Reminder } from '../../diary';
+import { parseLocalTime, type Reminder } from '../../diary';
 import { useFormatter, useIsLargeText, useServices } from '../../hooks';
 
 /** A date without a daylight-saving change, on which every time of day exists. */
 const PICKER_DATE = new Date(2000, 0, 1);
-
-function toPickerValue(time: LocalTime): Date {
-  return set(PICKER_DATE, { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3)) });
-}
 
 interface ReminderRowProps {
   reminder: Reminder;
@@ -57,7 +53,7 @@ export function ReminderRow({ reminder: { kind, time, enabled }, onChange }: Rem
         <DateTimePicker
           mode="time"
           title={timeLabel}
-          value={toPickerValue(time)}
+          value={set(PICKER_DATE, parseLocalTime(time))}
           onConfirm={handleConfirm}
           onDismiss={() => setIsPickerOpen(false)}
         />

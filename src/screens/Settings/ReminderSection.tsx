@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup, Notice, OpenSettingsButton, SectionHeader } from '../../components';
-import type { Reminder } from '../../diary';
+import { changeReminder, type Reminder } from '../../diary';
 import { useCommit, useStoredData } from '../../hooks';
 import { ReminderRow } from './ReminderRow';
 import { useNotificationPermission } from './useNotificationPermission';
@@ -18,7 +18,7 @@ export function ReminderSection() {
     }
     await commit((data) => ({
       ...data,
-      reminders: data.reminders.map((reminder) => (reminder.kind === kind ? { ...reminder, ...changes } : reminder)),
+      reminders: changeReminder(data.reminders, kind, changes),
     }));
   }
 

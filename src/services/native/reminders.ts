@@ -7,7 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import type { LocalTime } from '../../diary';
+import { parseLocalTime, type LocalTime } from '../../diary';
 import { getReminderId, type PermissionState, type Reminders } from '../reminders';
 import { observeReminderPresses } from './reminderPresses';
 
@@ -27,7 +27,7 @@ async function resolvePermissionState({ authorizationStatus }: NotificationSetti
 
 function getNextTimestamp(time: LocalTime): number {
   const now = new Date();
-  const timeOfDay = { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3)), seconds: 0, milliseconds: 0 };
+  const timeOfDay = { ...parseLocalTime(time), seconds: 0, milliseconds: 0 };
   const todayTimestamp = set(now, timeOfDay).getTime();
   return todayTimestamp - now.getTime() >= MIN_LEAD_TIME_MS
     ? todayTimestamp
